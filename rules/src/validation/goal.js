@@ -1,0 +1,39 @@
+import * as z from "zod";
+import { amountError } from "../money.js";
+import { dayField, idField, periodError, requiredText } from "./fields.js";
+
+export const GOAL_METRICS = ["activityCount", "productionAmount", "productionCount"];
+export const GOAL_STATUSES = ["active", "achieved", "missed", "archived"];
+export const GOAL_REPEATS = ["week", "month", "quarter"];
+
+const TARGET_MESSAGE = "Enter a whole number of at least 1";
+
+export const GOAL_DEFAULTS = { activityTypeId: null, status: "active", repeat: null };
+
+export const GOAL_FIELD_GROUPS = [
+  ["metric", "activityTypeId", "target"],
+  ["startDate", "endDate"]
+];
+
+export const goalFields = z.object({
+  ownerId: idField("Choose an owner"),
+  title: requiredText("Enter a title"),
+  metric: z.enum(GOAL_METRICS, "Choose what to measure"),
+  activityTypeId: idField().nullable(),
+  target: z.int(TARGET_MESSAGE).min(1, TARGET_MESSAGE),
+  startDate: dayField,
+  endDate: dayField,
+  status: z.enum(GOAL_STATUSES, "Choose active or archived"),
+  repeat: z.enum(GOAL_REPEATS, "Choose week, month or quarter").nullable()
+});
+
+// The whole goal, with the rules that span its fields.
+export function goalSchema(currency) {
+  return goalFields.superRefine((goal, context) => {
+    const endMessage = periodError(goal.startDate, goal.endDate);
+    if (endMessage) context.addIssue({ code: "custom", path: ["endDate"], message: endMessage });
+
+    const targetMessage = goal.metric === "productionAmount" && amountError(goal.target, currency);
+    if (targetMessage) context.addIssue({ code: "custom", path: ["target"], message: targetMessage });
+  });
+}
