@@ -1,4 +1,4 @@
-import { daysBetween, localDayOf } from "./days.js";
+import { daysBetween, localDayOf } from "../days.js";
 
 export const QUIET_AFTER_DAYS = 14;
 

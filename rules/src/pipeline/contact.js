@@ -1,4 +1,4 @@
-import { digitsOf } from "./search.js";
+import { digitsOf } from "../search.js";
 
 // The first run of digits and phone punctuation: "Mobile 555-0142 (evenings)" dials 555-0142.
 const FIRST_NUMBER = /(\+ ?)?\(?\d[\d ()./\u2010-\u2015-]+\d/;
