@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { amountError } from "../money.js";
-import { dayField, idField, periodError, requiredText } from "./fields.js";
+import { dayField, flagField, idField, periodError, requiredText } from "./fields.js";
 
 export const GOAL_METRICS = ["activityCount", "productionAmount", "productionCount"];
 export const GOAL_STATUSES = ["active", "achieved", "missed", "archived"];
@@ -8,7 +8,7 @@ export const GOAL_REPEATS = ["week", "month", "quarter"];
 
 const TARGET_MESSAGE = "Enter a whole number of at least 1";
 
-export const GOAL_DEFAULTS = { activityTypeId: null, status: "active", repeat: null };
+export const GOAL_DEFAULTS = { activityTypeId: null, status: "active", repeat: null, isException: false };
 
 export const GOAL_FIELD_GROUPS = [
   ["metric", "activityTypeId", "target"],
@@ -24,7 +24,9 @@ export const goalFields = z.object({
   startDate: dayField,
   endDate: dayField,
   status: z.enum(GOAL_STATUSES, "Choose active or archived"),
-  repeat: z.enum(GOAL_REPEATS, "Choose week, month or quarter").nullable()
+  repeat: z.enum(GOAL_REPEATS, "Choose week, month or quarter").nullable(),
+  // True for a period of a repeating goal that was edited alone: its changes do not pass to the periods after it.
+  isException: flagField
 });
 
 // The whole goal, with the rules that span its fields.

@@ -1,0 +1,54 @@
+import { briefMoneyText, numberText } from "../money.js";
+
+export const STANDING_LABELS = {
+  upcoming: "Upcoming",
+  onPace: "On pace",
+  behind: "Behind",
+  achieved: "Achieved",
+  missed: "Missed",
+  archived: "Archived"
+};
+
+// "Cold Call" loses its capitals inside a sentence; "KYC" and "LinkedIn" keep theirs.
+function midSentence(name) {
+  const isPlain = (word) => word.slice(1) === word.slice(1).toLowerCase();
+  return name.replace(/[^\s-]{2,}/g, (word) => (isPlain(word) ? word.toLowerCase() : word));
+}
+
+function pluralOf(noun) {
+  if (/(ss|x|ch|sh)$/.test(noun)) return `${noun}es`;
+  if (/[^aeiou]y$/.test(noun)) return `${noun.slice(0, -1)}ies`;
+  // A name that is a plural already, or that ends in no English letter, stays as it is.
+  return /[a-rt-z]$/i.test(noun) ? `${noun}s` : noun;
+}
+
+// An activity type's name after a count: "call" for 1, "calls" for 14.
+export function activityNoun(typeName, count) {
+  const noun = midSentence(typeName);
+  return count === 1 ? noun : pluralOf(noun);
+}
+
+// What a goal that is not about money counts: "calls", "activities", "sales".
+export function countedNoun(goal, count, activityTypes) {
+  if (goal.metric === "productionCount") return activityNoun("Sale", count);
+
+  const type = activityTypes.find(({ id }) => id === goal.activityTypeId);
+  return activityNoun(type?.name ?? "Activity", count);
+}
+
+// An actual or a target: "1,140" or "$12,400".
+export function goalValueText(goal, value, currency) {
+  return goal.metric === "productionAmount" ? briefMoneyText(value, currency) : numberText(value);
+}
+
+// "86 / 125"
+export function goalScoreText(goal, actual, currency) {
+  return `${goalValueText(goal, actual, currency)} / ${goalValueText(goal, goal.target, currency)}`;
+}
+
+// "14 more calls today", or "$1,250 more today".
+export function todaysNumberText(goal, number, { activityTypes, currency }) {
+  const value = goalValueText(goal, number, currency);
+  if (goal.metric === "productionAmount") return `${value} more today`;
+  return `${value} more ${countedNoun(goal, number, activityTypes)} today`;
+}
