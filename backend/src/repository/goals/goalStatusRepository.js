@@ -1,0 +1,31 @@
+import { GOAL_STATUS_SQL, OWNERS_TODAY_SQL } from "./goalSql.js";
+
+function goalsWithOwners(db) {
+  return db("goals").join("users", "users.id", "goals.ownerId").whereNull("goals.deletedAt");
+}
+
+// The goals whose stored status no longer fits the facts, each with the status that does.
+export function findOutdatedStatuses(db, { ids, orgId, ownerIds, days }, now) {
+  const query = goalsWithOwners(db)
+    .select("goals.id", "goals.ownerId", "goals.title", db.raw(`${GOAL_STATUS_SQL} as status`, { now }))
+    .whereRaw(`goals.status <> ${GOAL_STATUS_SQL}`, { now });
+
+  if (ids) query.whereRaw("goals.id = any(?)", [ids]);
+  if (orgId) query.where("users.orgId", orgId);
+  if (ownerIds) query.whereRaw(`goals."ownerId" = any(?)`, [ownerIds]);
+  if (days) query.whereRaw(`goals."startDate" <= any(:days) and goals."endDate" >= any(:days)`, { days });
+  return query;
+}
+
+export async function saveGoalStatus(db, id, status, seq) {
+  await db("goals").where({ id }).update({ status, seq });
+}
+
+// Goals that are still active although their last day is over for their owner, as [{ orgId, ids }].
+export function findGoalsToClose(db, now) {
+  return goalsWithOwners(db)
+    .where("goals.status", "active")
+    .whereRaw(`goals."endDate" < ${OWNERS_TODAY_SQL}`, { now })
+    .groupBy("goals.orgId")
+    .select("goals.orgId", db.raw("array_agg(goals.id) as ids"));
+}
