@@ -1,0 +1,55 @@
+import compression from "compression";
+import express from "express";
+import helmet from "helmet";
+import authController from "./controller/accounts/authController.js";
+import meController from "./controller/accounts/meController.js";
+import errorHandler from "./controller/errorHandler.js";
+import goalRoutes from "./controller/goals/goalRoutes.js";
+import healthController from "./controller/healthController.js";
+import notificationRoutes from "./controller/notifications/notificationRoutes.js";
+import organizationRoutes from "./controller/organization/organizationRoutes.js";
+import pipelineRoutes from "./controller/pipeline/pipelineRoutes.js";
+import recordRoutes from "./controller/records/recordRoutes.js";
+import reportRoutes from "./controller/reports/reportRoutes.js";
+import requestLog from "./controller/requestLog.js";
+import transferRoutes from "./controller/transfer/transferRoutes.js";
+import requireSignIn from "./security/requireSignIn.js";
+import { notFound } from "./service/errors.js";
+
+function ownHeaders({ now }) {
+  return (req, res, next) => {
+    // The phone corrects its clock by this, and takes an answer without it for a proxy's or a hotel's.
+    res.set("Fieldpace-Time", now().toISOString());
+    // A phone's HTTP cache would otherwise keep clients' details on disk after signing out.
+    res.set("Cache-Control", "no-store");
+    next();
+  };
+}
+
+function unknownRoute() {
+  throw notFound("There is no such route");
+}
+
+// `context` is the outside world: { db, now, settings, logger, push }.
+export function createApi(context) {
+  const app = express();
+  app.set("trust proxy", context.settings.trustProxy);
+  app.set("etag", false);
+  app.use(requestLog(context), ownHeaders(context), helmet(), compression(), express.json({ limit: "256kb" }));
+
+  app.use(healthController(context), authController(context));
+
+  // Everything below needs a signed-in, active user.
+  app.use(requireSignIn(context));
+  app.use(recordRoutes(context));
+  app.use(goalRoutes(context));
+  app.use(pipelineRoutes(context));
+  app.use(reportRoutes(context));
+  app.use(notificationRoutes(context));
+  app.use(transferRoutes(context));
+  app.use(meController(context));
+  app.use(organizationRoutes(context));
+
+  app.use(unknownRoute, errorHandler(context));
+  return app;
+}

@@ -1,0 +1,24 @@
+import { Router } from "express";
+import { passwordChangeSchema, profileSchema } from "@fieldpace/rules/validation/account";
+import { changePassword } from "../../service/accounts/passwordService.js";
+import { editProfile, readProfile } from "../../service/accounts/profileService.js";
+import { parseInput } from "../../service/errors.js";
+
+export default function meController(context) {
+  const router = Router();
+
+  router.get("/me", async (req, res) => {
+    res.json(await readProfile(context, req.user));
+  });
+
+  router.patch("/me", async (req, res) => {
+    res.json(await editProfile(context, req.user, parseInput(profileSchema, req.body)));
+  });
+
+  router.post("/me/password", async (req, res) => {
+    await changePassword(context, req.user, req.ip, parseInput(passwordChangeSchema, req.body));
+    res.status(204).end();
+  });
+
+  return router;
+}

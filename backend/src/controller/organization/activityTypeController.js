@@ -1,0 +1,30 @@
+import { Router } from "express";
+import { activityTypeSchema } from "@fieldpace/rules/validation/organization";
+import { parseInput } from "../../service/errors.js";
+import {
+  addActivityType,
+  editActivityType,
+  listActivityTypes
+} from "../../service/organization/activityTypeService.js";
+import { pageOfList, pathId, withOptionalId } from "./requests.js";
+
+const newSchema = withOptionalId(activityTypeSchema);
+const changesSchema = activityTypeSchema.partial();
+
+export default function activityTypeController(context) {
+  const router = Router();
+
+  router.get("/activity-types", async (req, res) => {
+    res.json(pageOfList(req, await listActivityTypes(context, req.user)));
+  });
+
+  router.post("/activity-types", async (req, res) => {
+    res.status(201).json(await addActivityType(context, req.user, parseInput(newSchema, req.body)));
+  });
+
+  router.patch("/activity-types/:id", async (req, res) => {
+    res.json(await editActivityType(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+  });
+
+  return router;
+}

@@ -1,0 +1,27 @@
+import { Router } from "express";
+import { joiningSchema } from "@fieldpace/rules/validation/account";
+import { inviteSchema } from "@fieldpace/rules/validation/organization";
+import { parseInput } from "../../service/errors.js";
+import { addInvite, listInvites, revokeInvite } from "../../service/organization/inviteService.js";
+import { pageOfList } from "./requests.js";
+
+const pathSchema = joiningSchema.pick({ inviteCode: true });
+
+export default function inviteController(context) {
+  const router = Router();
+
+  router.get("/invites", async (req, res) => {
+    res.json(pageOfList(req, await listInvites(context, req.user), "code"));
+  });
+
+  router.post("/invites", async (req, res) => {
+    res.status(201).json(await addInvite(context, req.user, parseInput(inviteSchema, req.body)));
+  });
+
+  router.delete("/invites/:inviteCode", async (req, res) => {
+    await revokeInvite(context, req.user, parseInput(pathSchema, req.params).inviteCode);
+    res.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,18 @@
+import { Router } from "express";
+import { organizationSchema } from "@fieldpace/rules/validation/organization";
+import { parseInput } from "../../service/errors.js";
+import { editOrganization, readOrganization } from "../../service/organization/organizationService.js";
+
+export default function organizationController(context) {
+  const router = Router();
+
+  router.get("/organization", async (req, res) => {
+    res.json(await readOrganization(context, req.user));
+  });
+
+  router.patch("/organization", async (req, res) => {
+    res.json(await editOrganization(context, req.user, parseInput(organizationSchema, req.body)));
+  });
+
+  return router;
+}

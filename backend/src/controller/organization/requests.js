@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { MAX_PAGE_ROWS } from "@fieldpace/rules/limits";
+import { idField } from "@fieldpace/rules/validation/fields";
+import { invalid, parseInput } from "../../service/errors.js";
+
+const LIMIT_RULE = `A page has 1 to ${MAX_PAGE_ROWS} rows`;
+
+const pathSchema = z.object({ id: idField() });
+const pageSchema = z.object({
+  limit: z.coerce
+    .number(LIMIT_RULE)
+    .int(LIMIT_RULE)
+    .min(1, LIMIT_RULE)
+    .max(MAX_PAGE_ROWS, LIMIT_RULE)
+    .default(MAX_PAGE_ROWS),
+  after: z.string().optional()
+});
+
+export function pathId(req) {
+  return parseInput(pathSchema, req.params).id;
+}
+
+// A caller who names the new entry's id can safely send it twice.
+export function withOptionalId(schema) {
+  return schema.extend({ id: idField().optional() });
+}
+
+// The page that the request asks for, of a list that is short enough to read whole.
+export function pageOfList(req, rows, key = "id") {
+  const { limit, after } = parseInput(pageSchema, req.query);
+  const start = rows.findIndex((row) => row[key] === after) + 1;
+  if (after && start === 0) throw invalid({ after: "Give the `next` of the page before" });
+
+  const items = rows.slice(start, start + limit);
+  return { items, next: start + limit < rows.length ? items.at(-1)[key] : null };
+}

@@ -1,0 +1,26 @@
+import { Router } from "express";
+import { stageSchema } from "@fieldpace/rules/validation/organization";
+import { parseInput } from "../../service/errors.js";
+import { addStage, editStage, listStages } from "../../service/organization/stageService.js";
+import { pageOfList, pathId, withOptionalId } from "./requests.js";
+
+const newSchema = withOptionalId(stageSchema);
+const changesSchema = stageSchema.partial();
+
+export default function stageController(context) {
+  const router = Router();
+
+  router.get("/stages", async (req, res) => {
+    res.json(pageOfList(req, await listStages(context, req.user)));
+  });
+
+  router.post("/stages", async (req, res) => {
+    res.status(201).json(await addStage(context, req.user, parseInput(newSchema, req.body)));
+  });
+
+  router.patch("/stages/:id", async (req, res) => {
+    res.json(await editStage(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+  });
+
+  return router;
+}

@@ -1,0 +1,26 @@
+import { Router } from "express";
+import { teamSchema } from "@fieldpace/rules/validation/organization";
+import { parseInput } from "../../service/errors.js";
+import { addTeam, editTeam, listTeams } from "../../service/organization/teamService.js";
+import { pageOfList, pathId, withOptionalId } from "./requests.js";
+
+const newSchema = withOptionalId(teamSchema);
+const changesSchema = teamSchema.partial();
+
+export default function teamController(context) {
+  const router = Router();
+
+  router.get("/teams", async (req, res) => {
+    res.json(pageOfList(req, await listTeams(context, req.user)));
+  });
+
+  router.post("/teams", async (req, res) => {
+    res.status(201).json(await addTeam(context, req.user, parseInput(newSchema, req.body)));
+  });
+
+  router.patch("/teams/:id", async (req, res) => {
+    res.json(await editTeam(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+  });
+
+  return router;
+}

@@ -1,0 +1,24 @@
+import { Router } from "express";
+import { membershipSchema } from "@fieldpace/rules/validation/organization";
+import { issueResetCodeAsAdmin } from "../../service/accounts/passwordService.js";
+import { parseInput } from "../../service/errors.js";
+import { editMembership, listMembers } from "../../service/organization/membershipService.js";
+import { pageOfList, pathId } from "./requests.js";
+
+export default function userController(context) {
+  const router = Router();
+
+  router.get("/users", async (req, res) => {
+    res.json(pageOfList(req, await listMembers(context, req.user)));
+  });
+
+  router.patch("/users/:id", async (req, res) => {
+    res.json(await editMembership(context, req.user, pathId(req), parseInput(membershipSchema, req.body)));
+  });
+
+  router.post("/users/:id/reset-code", async (req, res) => {
+    res.status(201).json(await issueResetCodeAsAdmin(context, req.user, pathId(req)));
+  });
+
+  return router;
+}

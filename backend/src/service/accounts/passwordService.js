@@ -1,0 +1,95 @@
+import { RESET_CODE_MINUTES } from "@fieldpace/rules/codes";
+import * as resetCodes from "../../repository/accounts/resetCodeRepository.js";
+import { deleteOtherSignIns } from "../../repository/accounts/signInRepository.js";
+import { findCredentials, findUser, lockUser, updateUser } from "../../repository/accounts/userRepository.js";
+import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
+import { hashPassword, isRightPassword } from "../../security/passwords.js";
+import { digest, makeCode } from "../../security/secrets.js";
+import { forbidden, notFound } from "../errors.js";
+import { requireAdmin } from "../organization/adminRules.js";
+import { minutesAfter } from "./lifetimes.js";
+import { openSignIn } from "./tokenService.js";
+
+function wrongCredentials() {
+  return new FailedAttempt(401, "wrongCredentials", "Wrong email or password");
+}
+
+// Not a 401, which would tell the phone that its token has expired.
+function wrongCurrentPassword() {
+  const message = "That is not your current password";
+  return new FailedAttempt(400, "invalid", message, { fields: { currentPassword: message } });
+}
+
+function resetCodeExpired() {
+  return new FailedAttempt(410, "resetCodeExpired", "Wrong or expired reset code. Ask your admin for a new one.");
+}
+
+// Runs `work(trx, user)` for whoever knows this password, and throws `refusal()` at anyone else.
+async function withPassword(context, { address, email, password, refusal }, work) {
+  const credentials = await limitAttempts(context, { address, email }, async () => {
+    const found = await findCredentials(context.db, { email });
+    if (!(await isRightPassword(context.settings, password, found?.passwordHash))) throw refusal();
+    return found;
+  });
+  return context.db.transaction(async (trx) => {
+    // The password may have been changed while bcrypt was comparing it.
+    const user = await lockUser(trx, credentials);
+    if (!user) throw refusal();
+    return work(trx, user);
+  });
+}
+
+async function replacePassword(trx, userId, passwordHash, keptSignInId = null) {
+  await updateUser(trx, userId, { passwordHash });
+  await deleteOtherSignIns(trx, userId, keptSignInId);
+  await resetCodes.deleteResetCodes(trx, { userId });
+}
+
+export function signInWithPassword(context, address, { email, password }) {
+  const attempt = { address, email, password, refusal: wrongCredentials };
+  return withPassword(context, attempt, (trx, user) => openSignIn(context, trx, user));
+}
+
+export function changePassword(context, user, address, { currentPassword, newPassword }) {
+  const attempt = { address, email: user.email, password: currentPassword, refusal: wrongCurrentPassword };
+  return withPassword(context, attempt, async (trx) => {
+    await replacePassword(trx, user.id, await hashPassword(context.settings, newPassword), user.signInId);
+  });
+}
+
+export async function signInWithResetCode(context, address, { email, code, password }) {
+  const resetCode = await limitAttempts(context, { address, email }, async () => {
+    const found = await resetCodes.findUnexpiredResetCode(context.db, { email, hash: digest(code) }, context.now());
+    if (!found) throw resetCodeExpired();
+    return found;
+  });
+  const passwordHash = await hashPassword(context.settings, password);
+
+  return context.db.transaction(async (trx) => {
+    const user = await lockUser(trx, { id: resetCode.userId });
+    const wasUnspent = (await resetCodes.deleteResetCodes(trx, resetCode)) > 0;
+    if (!wasUnspent) throw resetCodeExpired();
+    await replacePassword(trx, user.id, passwordHash);
+    return openSignIn(context, trx, user);
+  });
+}
+
+async function issueResetCode({ db, now }, where, issuedBy) {
+  const holder = await findUser(db, where);
+  if (!holder) throw notFound("There is no such user");
+  if (!holder.active) throw forbidden(`${holder.name} is deactivated. Reactivate them first.`);
+
+  const code = makeCode();
+  const expiresAt = minutesAfter(now(), RESET_CODE_MINUTES).toISOString();
+  await resetCodes.replaceResetCode(db, { userId: holder.id, hash: digest(code), issuedBy, expiresAt });
+  return { code, expiresAt };
+}
+
+export function issueResetCodeAsAdmin(context, user, id) {
+  requireAdmin(user);
+  return issueResetCode(context, { id, orgId: user.orgId }, user.id);
+}
+
+export function issueResetCodeAsOperator(context, email) {
+  return issueResetCode(context, { email }, null);
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { inviteStatus } from "@fieldpace/rules/codes";
+import { findUser, insertUser } from "../../repository/accounts/userRepository.js";
+import { findInvite, markInviteUsed } from "../../repository/organization/inviteRepository.js";
+import { saveActivityType, saveStage } from "../../repository/organization/listRepository.js";
+import { insertOrganization, insertSyncCounter } from "../../repository/organization/organizationRepository.js";
+import { writeInOrganization } from "../../repository/orgWrite.js";
+import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
+import { hashPassword } from "../../security/passwords.js";
+import { addManagerToTeam } from "../organization/teamService.js";
+import { requireKnownTimeZone } from "./timeZones.js";
+import { openSignIn } from "./tokenService.js";
+
+const FIRST_ACTIVITY_TYPES = [
+  { name: "Call", kind: "call" },
+  { name: "Meeting", kind: "meeting" },
+  { name: "Follow-up", kind: "followUp" },
+  { name: "Referral", kind: "referral" }
+];
+
+const FIRST_STAGES = [
+  { name: "New", kind: "open" },
+  { name: "Contacted", kind: "open" },
+  { name: "Fact-find", kind: "open" },
+  { name: "Proposal", kind: "open" },
+  { name: "Won", kind: "won" },
+  { name: "Lost", kind: "lost" }
+];
+
+function emailTaken() {
+  const message = "This email already has an account. Sign in instead.";
+  return new FailedAttempt(400, "invalid", message, { fields: { email: message } });
+}
+
+async function requireOpenInvite(db, code, time) {
+  const invite = await findInvite(db, { code });
+  if (invite && inviteStatus(invite, time.toISOString()) === "open") return invite;
+  throw new FailedAttempt(410, "inviteExpired", "Invite code expired");
+}
+
+async function addUser(trx, fields) {
+  const user = await insertUser(trx, { id: randomUUID(), ...fields });
+  if (!user) throw emailTaken();
+  return user;
+}
+
+function foundOrganization(context, account, { organizationName, currency }) {
+  return context.db.transaction(async (trx) => {
+    // Nobody else can see the organization yet, so its rows are numbered here and its counter starts after them.
+    let seq = 0;
+    const orgId = randomUUID();
+    await insertOrganization(trx, {
+      id: orgId,
+      name: organizationName,
+      currency,
+      createdAt: context.now(),
+      seq: ++seq
+    });
+    for (const [order, type] of FIRST_ACTIVITY_TYPES.entries()) {
+      await saveActivityType(trx, { ...type, id: randomUUID(), orgId, order, seq: ++seq });
+    }
+    for (const [order, stage] of FIRST_STAGES.entries()) {
+      await saveStage(trx, { ...stage, id: randomUUID(), orgId, order, seq: ++seq });
+    }
+    const user = await addUser(trx, { ...account, orgId, role: "admin", seq: ++seq });
+    await insertSyncCounter(trx, orgId, seq);
+    return openSignIn(context, trx, user);
+  });
+}
+
+function joinOrganization(context, account, { orgId, code }) {
+  return writeInOrganization(context.db, orgId, async (trx, nextSeq) => {
+    // Read again under the lock: of two sign-ups racing for one code, only one finds it open.
+    const { role, teamId } = await requireOpenInvite(trx, code, context.now());
+    const user = await addUser(trx, { ...account, orgId, role, teamId, seq: nextSeq() });
+    await markInviteUsed(trx, code, user.id);
+    if (teamId && role !== "agent") await addManagerToTeam(trx, nextSeq, user);
+    return openSignIn(context, trx, user);
+  });
+}
+
+export async function signUp(context, address, input) {
+  const { name, email, password, timeZone = "UTC", inviteCode } = input;
+  await requireKnownTimeZone(context.db, timeZone);
+  const invite = await limitAttempts(context, { address, email }, async () => {
+    const found = inviteCode && (await requireOpenInvite(context.db, inviteCode, context.now()));
+    if (await findUser(context.db, { email })) throw emailTaken();
+    return found;
+  });
+  const account = { name, email, timeZone, passwordHash: await hashPassword(context.settings, password) };
+  return invite ? joinOrganization(context, account, invite) : foundOrganization(context, account, input);
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from "node:crypto";
+import { findActivityTypes, saveActivityType } from "../../repository/organization/listRepository.js";
+import { invalid } from "../errors.js";
+import { requireEntry, requirePlaceInList, requireSaved, writeAsAdmin } from "./adminRules.js";
+import { rowsToRenumber, withEntryInPlace } from "./ordering.js";
+
+const NOUN = "activity type";
+
+async function storeActivityType(trx, nextSeq, types, type) {
+  requirePlaceInList(types, type, NOUN);
+  const arranged = withEntryInPlace(types, type);
+  if (arranged.every(({ archived }) => archived)) throw invalid({ archived: "At least one activity type must remain" });
+
+  const rows = rowsToRenumber(arranged, type);
+  for (const row of rows) requireSaved(await saveActivityType(trx, { ...row, seq: nextSeq() }));
+  return rows.find(({ id }) => id === type.id);
+}
+
+export function listActivityTypes({ db }, user) {
+  return findActivityTypes(db, user.orgId);
+}
+
+export function addActivityType(context, user, input) {
+  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+    const types = await findActivityTypes(trx, user.orgId);
+    const defaults = { id: randomUUID(), countsAsActivity: true, kind: null, order: types.length, archived: false };
+    const type = { ...defaults, ...input, orgId: user.orgId };
+    return types.find(({ id }) => id === type.id) ?? storeActivityType(trx, nextSeq, types, type);
+  });
+}
+
+export function editActivityType(context, user, id, changes) {
+  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+    const types = await findActivityTypes(trx, user.orgId);
+    return storeActivityType(trx, nextSeq, types, { ...requireEntry(types, id, NOUN), ...changes });
+  });
+}
