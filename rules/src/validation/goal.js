@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { amountError } from "../money.js";
+import { unitOf } from "../periods.js";
 import { dayField, flagField, idField, periodError, requiredText } from "./fields.js";
 
 export const GOAL_METRICS = ["activityCount", "productionAmount", "productionCount"];
@@ -29,13 +30,28 @@ export const goalFields = z.object({
   isException: flagField
 });
 
-// The whole goal, with the rules that span its fields.
-export function goalSchema(currency) {
-  return goalFields.superRefine((goal, context) => {
-    const endMessage = periodError(goal.startDate, goal.endDate);
+function repeatError({ repeat, startDate, endDate }) {
+  const fits = repeat === null || repeat === unitOf({ from: startDate, to: endDate });
+  return fits ? null : `To repeat every ${repeat}, a goal must last one whole ${repeat}`;
+}
+
+function withSpanningRules(fields, currency) {
+  return fields.superRefine((goal, context) => {
+    const endMessage = periodError(goal.startDate, goal.endDate) ?? repeatError(goal);
     if (endMessage) context.addIssue({ code: "custom", path: ["endDate"], message: endMessage });
 
     const targetMessage = goal.metric === "productionAmount" && amountError(goal.target, currency);
     if (targetMessage) context.addIssue({ code: "custom", path: ["target"], message: targetMessage });
   });
+}
+
+// The whole goal, with the rules that span its fields.
+export function goalSchema(currency) {
+  return withSpanningRules(goalFields, currency);
+}
+
+// One form sets the same goal for each of several people.
+export function newGoalsSchema(currency) {
+  const ownerIds = z.array(idField()).min(1, "Choose at least one person");
+  return withSpanningRules(goalFields.omit({ ownerId: true }).extend({ ownerIds }), currency);
 }
