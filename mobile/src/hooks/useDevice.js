@@ -1,0 +1,8 @@
+import { createContext, useContext } from "react";
+
+export const DeviceContext = createContext(null);
+
+// The native modules that the entry point handed in.
+export function useDevice() {
+  return useContext(DeviceContext);
+}

@@ -1,0 +1,33 @@
+import { COLLECTION_PATHS } from "@fieldpace/rules/collections";
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+import { filterRecords, sortRecords } from "../store/records/recordFilters";
+import { selectHasLoaded, selectOwnRecords } from "../store/records/recordSelectors";
+import { listWithEdits, selectEditsSince } from "../store/server/answerSelectors";
+import { selectMyId } from "../store/session/sessionSlice";
+import { selectIsOffline } from "../store/sync/connectionSlice";
+import { useServerAnswer } from "./useServerAnswer";
+import { useSteadyValue } from "./useSteadyValue";
+
+const NONE = [];
+
+// The records that match a list route's filter: from the phone when they are the user's own, and otherwise from the
+// server, a page at a time. The queue is laid over both. A null filter gives no records.
+export function useRecordList(collection, inlineFilter) {
+  const filter = useSteadyValue(inlineFilter);
+  const myId = useSelector(selectMyId);
+  const isOwn = Boolean(filter) && filter.ownerId === myId;
+  const isRemote = Boolean(filter) && !isOwn;
+
+  const answer = useServerAnswer(isRemote ? COLLECTION_PATHS[collection] : null, filter);
+  const edits = useSelector((state) => (isRemote ? selectEditsSince(state, collection, answer.revision) : NONE));
+  const own = useSelector((state) => (isOwn ? selectOwnRecords(state, collection) : NONE));
+  const isFirstPull = useSelector((state) => !selectHasLoaded(state) && !selectIsOffline(state));
+
+  const items = useMemo(() => {
+    if (isOwn) return sortRecords(filterRecords(own, { ...filter, ownerId: null }), collection, filter);
+    return listWithEdits(answer.data?.items ?? NONE, edits, collection, filter);
+  }, [isOwn, own, answer.data, edits, collection, filter]);
+
+  return { ...answer, items, isLoading: isOwn ? isFirstPull : answer.isLoading };
+}

@@ -1,0 +1,38 @@
+import { createTurns } from "../../utils/turns";
+
+const POLL_MS = 30_000;
+const FIRST_RETRY_MS = 1000;
+
+// Runs `syncOnce` when asked and every 30 s while the app is open, never twice at once. After a failure it backs off.
+export function startSyncLoop({ syncOnce, isForeground }) {
+  const inTurn = createTurns();
+  let nextRun = null;
+  let timer = null;
+  let retryMs = FIRST_RETRY_MS;
+  let isStopped = false;
+
+  async function run() {
+    nextRun = null;
+    clearTimeout(timer);
+    if (isStopped) return false;
+
+    const isSynced = await syncOnce();
+    if (!isStopped && isForeground()) timer = setTimeout(request, isSynced ? POLL_MS : retryMs);
+    retryMs = isSynced ? FIRST_RETRY_MS : Math.min(retryMs * 2, POLL_MS);
+    return isSynced;
+  }
+
+  // Resolves, with whether it worked, after a run that began later than this call.
+  function request() {
+    nextRun ??= inTurn(run);
+    return nextRun;
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(timer);
+    return request();
+  }
+
+  return { request, stop };
+}

@@ -1,0 +1,6 @@
+// A shared PDF or spreadsheet must outlive the share sheet, so it is deleted at the next start or at sign-out.
+export default function watchDocuments(store, { device }) {
+  const clear = async () => device.documents.clear();
+  device.documents.clear();
+  return { clear };
+}
