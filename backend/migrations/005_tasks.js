@@ -24,11 +24,19 @@ export async function up(knex) {
       "fieldTimes" jsonb not null default '{}',
       seq bigint not null
     );
-    create index on tasks ("ownerId", seq);
+    create index on tasks ("ownerId", seq) where "deletedAt" is null;
+    create index on tasks ("ownerId", coalesce("dueAt", 'infinity'), id) where "deletedAt" is null;
+    create index on tasks ("orgId", coalesce("dueAt", 'infinity'), id) where "deletedAt" is null;
+    create index on tasks ("orgId", coalesce("dueAt", '-infinity'), id) where "deletedAt" is null;
+    create index on tasks ("orgId", status, coalesce("dueAt", 'infinity'), id)
+      where status <> 'done' and "deletedAt" is null;
+    create index on tasks ("ownerId") where status = 'open' and "deletedAt" is null;
+    create index on tasks ("orgId", "completedAt", id) where status = 'done' and "deletedAt" is null;
     create index on tasks ("ownerId", "completedOn") include ("activityTypeId", outcome)
       where status = 'done' and "deletedAt" is null;
     create index on tasks ("goalId") where "goalId" is not null;
     create index on tasks ("pipelineItemId") where "pipelineItemId" is not null;
+    create index on tasks ("orgId", "deletedAt") where "deletedAt" is not null;
   `);
 }
 

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { MAX_DURATION_MIN } from "../limits.js";
 import { dayField, flagField, idField, notesField, requiredText, timeField } from "./fields.js";
+import { listQuery, queryFlagField } from "./records.js";
 
 export const TASK_STATUSES = ["open", "done", "cancelled"];
 export const CALL_OUTCOMES = ["booked", "spoke", "leftMessage", "noAnswer"];
@@ -40,4 +41,21 @@ export const taskFields = z.object({
   outcome: z.enum(CALL_OUTCOMES, "Choose how the call went").nullable(),
   isTally: flagField,
   calendarSync: flagField
+});
+
+export const taskChanges = taskFields.partial();
+
+export const taskListQuery = listQuery.extend({
+  status: taskFields.shape.status.optional(),
+  dueFrom: timeField.optional(),
+  dueBefore: timeField.optional(),
+  undated: queryFlagField.optional(),
+  completedFrom: dayField.optional(),
+  completedTo: dayField.optional(),
+  goalId: idField().optional(),
+  pipelineItemId: idField().optional(),
+  activityTypeId: idField().optional(),
+  outcome: taskFields.shape.outcome.optional(),
+  isTally: queryFlagField.optional(),
+  order: z.enum(["due", "dueLatest", "completed"], "Give due, dueLatest or completed").default("due")
 });

@@ -1,0 +1,44 @@
+export async function up(knex) {
+  await knex.raw(`
+    -- "at" is when the edit was made, "receivedAt" when it arrived. With no "userId", the server made it.
+    create table activity_log (
+      id bigint generated always as identity primary key,
+      "orgId" uuid not null,
+      collection text not null,
+      "recordId" uuid,
+      "ownerId" uuid,
+      "userId" uuid,
+      action text not null,
+      applied boolean not null,
+      changes jsonb not null,
+      lost jsonb not null,
+      at timestamptz not null,
+      "receivedAt" timestamptz not null
+    );
+    create index on activity_log ("recordId", id);
+
+    -- What a write came to, so that the same write sent again changes nothing and gets the same answer.
+    create table edit_keys (
+      "userId" uuid not null,
+      key uuid not null,
+      outcome jsonb not null,
+      "createdAt" timestamptz not null,
+      primary key ("userId", key)
+    );
+    create index on edit_keys ("createdAt");
+
+    -- Records that left a user's phone, by deletion or a change of owner. These outlive the purge.
+    create table removals (
+      "recordId" uuid not null,
+      collection text not null,
+      "userId" uuid not null references users,
+      seq bigint not null,
+      primary key ("recordId", collection, "userId")
+    );
+    create index on removals ("userId", seq);
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw("drop table removals, edit_keys, activity_log");
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto";
+import { editEnvelope } from "@fieldpace/rules/validation/records";
+import { findRow } from "../../repository/records/recordRepository.js";
+import { ApiError, parseInput } from "../errors.js";
+import { applyChanges, applyCreate, applyDelete, applyRestore, recordNotFound } from "./applyEdit.js";
+import { writeOnce } from "./writes.js";
+
+/*
+ * The one way in which users edit tasks, goals, prospects and production. Each of those describes itself as a resource:
+ *
+ *   collection, noun                     its name in sync and the log; its name in a message
+ *   defaults                             the values of fields that a new record leaves out
+ *   fieldGroups                          fields that win or lose a conflict together, if any
+ *   changesSchema(currency)              the fields that an edit may carry
+ *   recordSchema(currency)               the whole record, checked once the edit is merged into it
+ *   canSee(user, row)                    whether the user may read any of it
+ *   editRefusal(user, row, changes)      why they may not change, delete or restore it, or null
+ *   prepare(write, { before, after, changes })
+ *                                        checks its owner and links, and gives the row to store
+ *   afterSave(write, { before, after })  what follows in the same transaction, from a delete too
+ *   present(context, user, row)          what the user may read of it
+ *
+ * `before` is null for a new record. `changes` holds the fields of the edit that won.
+ *
+ * An edit is { id, updatedAt, editKey, changes }, as the request gave them.
+ */
+
+async function findVisibleRow({ db }, user, resource, id) {
+  const row = await findRow(db, resource.collection, user.orgId, id);
+  return row && resource.canSee(user, row) ? row : null;
+}
+
+function recordDeleted(resource) {
+  return new ApiError(404, "deleted", `This ${resource.noun} has been deleted`);
+}
+
+async function runEdit(context, user, resource, edit, apply) {
+  const { id: givenId, updatedAt, editKey } = parseInput(editEnvelope, edit);
+  const subject = `${resource.collection}/${givenId ?? "new"}`;
+
+  const { id, verdict } = await writeOnce(context, user, { editKey, subject }, async (write) => {
+    // A phone whose clock is fast must not win every conflict until the world catches up.
+    const at = updatedAt && updatedAt < write.now ? updatedAt : write.now;
+    const id = givenId ?? randomUUID();
+    return { id, verdict: await apply({ ...write, at }, id) };
+  });
+  if (verdict === "deletedSince") throw recordDeleted(resource);
+
+  // Read afresh, since by the time that an edit is sent again the record may have changed, or changed hands.
+  const row = await findVisibleRow(context, user, resource, id);
+  const record = row && !row.deletedAt ? await resource.present(context, user, row) : { id };
+  if (verdict === "overtaken") {
+    throw new ApiError(409, "conflict", `A later change to this ${resource.noun} was kept`, { record });
+  }
+  return { record, isNew: verdict === "created" };
+}
+
+export async function readRecord(context, user, resource, givenId) {
+  const { id } = parseInput(editEnvelope, { id: givenId });
+  const row = await findVisibleRow(context, user, resource, id);
+  if (!row) throw recordNotFound(resource);
+  if (row.deletedAt) throw recordDeleted(resource);
+  return resource.present(context, user, row);
+}
+
+export function createRecord(context, user, resource, edit) {
+  const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
+  return runEdit(context, user, resource, edit, (write, id) => applyCreate(write, resource, id, changes));
+}
+
+export function editRecord(context, user, resource, edit) {
+  const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
+  return runEdit(context, user, resource, edit, (write, id) => applyChanges(write, resource, id, changes));
+}
+
+export function deleteRecord(context, user, resource, edit) {
+  return runEdit(context, user, resource, edit, (write, id) => applyDelete(write, resource, id));
+}
+
+export function restoreRecord(context, user, resource, edit) {
+  return runEdit(context, user, resource, edit, (write, id) => applyRestore(write, resource, id));
+}

@@ -1,0 +1,52 @@
+import { writeInOrganization } from "../../repository/orgWrite.js";
+import { findOutcome, insertOutcome } from "../../repository/records/editKeyRepository.js";
+import { ApiError, invalid } from "../errors.js";
+
+// A "write" is one transaction under the organization's lock: { trx, nextSeq, orgId, user, now, at }.
+// `now` is the server's time and `at` is when the user made the edit, which is earlier if they were offline.
+
+export function writeAsServer(context, orgId, work) {
+  return writeInOrganization(context.db, orgId, (trx, nextSeq) => {
+    const now = context.now().toISOString();
+    return work({ trx, nextSeq, orgId, user: null, now, at: now });
+  });
+}
+
+export function writeAsUser(context, user, work) {
+  return writeAsServer(context, user.orgId, (write) => work({ ...write, user }));
+}
+
+function replay({ subject, result, refusal }, askedSubject) {
+  if (subject !== askedSubject) throw invalid({ editKey: "This Idempotency-Key was used for a different edit" });
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extra);
+  return result;
+}
+
+/**
+ * As `writeAsUser`, but a write whose key this user has sent before is not run again: it gets the first one's result
+ * or refusal. `subject` names what is being written. The result is stored, so it should hold ids and counts only.
+ */
+export async function writeOnce(context, user, { editKey, subject }, work) {
+  if (!editKey) return writeAsUser(context, user, work);
+
+  const remember = (db, outcome) =>
+    insertOutcome(db, { userId: user.id, key: editKey, outcome: { subject, ...outcome }, createdAt: context.now() });
+
+  try {
+    return await writeAsUser(context, user, async (write) => {
+      const earlier = await findOutcome(write.trx, user.id, editKey);
+      if (earlier) return replay(earlier, subject);
+
+      const result = await work(write);
+      await remember(write.trx, { result });
+      return result;
+    });
+  } catch (error) {
+    // The user is told that a refused edit was not saved, so a late copy of it must not be applied after all.
+    if (error instanceof ApiError) {
+      const { status, code, message, extra } = error;
+      await remember(context.db, { refusal: { status, code, message, extra } });
+    }
+    throw error;
+  }
+}
