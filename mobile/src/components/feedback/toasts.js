@@ -1,0 +1,27 @@
+import { AccessibilityInfo } from "react-native";
+import Toast from "react-native-toast-message";
+
+const TIME_TO_READ_MS = 3500;
+const TIME_TO_ACT_MS = 6000;
+
+export function showToast(message, { actionLabel, onAction, isError } = {}) {
+  Toast.show({
+    type: "message",
+    text1: message,
+    visibilityTime: onAction || isError ? TIME_TO_ACT_MS : TIME_TO_READ_MS,
+    props: { actionLabel, onAction, isError }
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showUndoToast(message, onUndo) {
+  showToast(message, { actionLabel: "Undo", onAction: onUndo });
+}
+
+export function showErrorToast(message) {
+  showToast(message, { isError: true });
+}
+
+export function hideToast() {
+  Toast.hide();
+}

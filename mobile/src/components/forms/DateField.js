@@ -1,0 +1,31 @@
+import { localDayOf } from "@fieldpace/rules/days";
+import dayjs from "dayjs";
+import { useSelector } from "react-redux";
+import { selectToday } from "../../store/clock/clockSlice";
+import { dayText } from "../../utils/dateText";
+import DateTimeBox from "./DateTimeBox";
+import { useField } from "./useField";
+
+export default function DateField({ form, name, label, hint, minimumDay, maximumDay, onChange }) {
+  const field = useField(form, name);
+  const today = useSelector(selectToday);
+
+  function onPick(date) {
+    field.onChange(localDayOf(date));
+    onChange?.(localDayOf(date));
+  }
+
+  return (
+    <DateTimeBox
+      error={field.error}
+      hint={hint}
+      label={label}
+      maximumDate={maximumDay ? dayjs(maximumDay).endOf("day").toDate() : undefined}
+      minimumDate={minimumDay ? dayjs(minimumDay).toDate() : undefined}
+      mode="date"
+      onPick={onPick}
+      text={field.value && dayText(field.value, today)}
+      value={dayjs(field.value ?? today).toDate()}
+    />
+  );
+}

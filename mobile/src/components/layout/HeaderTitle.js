@@ -1,0 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
+import { useLayoutEffect } from "react";
+
+export default function HeaderTitle({ title }) {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  return null;
+}

@@ -1,0 +1,66 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import { useRefresh } from "../../hooks/useRefresh";
+import ErrorState from "../feedback/ErrorState";
+import LoadingState from "../feedback/LoadingState";
+import SavedCopyNote from "../feedback/SavedCopyNote";
+import { usePageEndPadding } from "./pageEnd";
+import { pullToRefresh } from "./pullToRefresh";
+
+// By default FlashList holds the first visible row still, which hides a row that is added above it.
+const FOLLOW_THE_TOP = { disabled: true };
+
+const idOf = (item) => item.id;
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+function NoRows({ list, empty }) {
+  if (list?.isLoading) return <LoadingState />;
+  if (list?.error && !list.fetchedAt) return <ErrorState error={list.error} onRetry={list.refresh} />;
+  return empty;
+}
+
+// `list` comes from useRecordList or useServerAnswer. Without one, `data` is what the phone already holds.
+export default function ListPage({ list, data = list.items, header, empty, ...flashListProps }) {
+  const scroller = useRef(null);
+  useScrollToTop(scroller);
+  const paddingBottom = usePageEndPadding();
+  const refresh = useRefresh(list?.refresh);
+  const isSavedCopy = Boolean(list?.error && list.fetchedAt);
+  const canLoadMore = Boolean(list?.hasMore && !list.error);
+
+  return (
+    <FlashList
+      ref={scroller}
+      ItemSeparatorComponent={RowGap}
+      ListEmptyComponent={<NoRows empty={empty} list={list} />}
+      ListFooterComponent={canLoadMore ? <LoadingState /> : null}
+      ListHeaderComponent={
+        <View style={[styles.header, (isSavedCopy || header) && styles.filledHeader]}>
+          {isSavedCopy && <SavedCopyNote source={list} />}
+          {header}
+        </View>
+      }
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      data={data}
+      keyExtractor={idOf}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      onEndReached={canLoadMore ? list.loadMore : undefined}
+      refreshControl={pullToRefresh(refresh)}
+      {...flashListProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rowGap: { height: spacing.betweenCards },
+  header: { gap: spacing.betweenCards, paddingTop: spacing.betweenCards },
+  filledHeader: { paddingBottom: spacing.betweenCards }
+});

@@ -1,0 +1,21 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { colors, surfaces, tones } from "../../constants/theme";
+import Touchable from "../basics/Touchable";
+import RowText from "./RowText";
+
+export default function MenuRow({ title, detail, icon: Icon, leading, trailing, tone, ...containerProps }) {
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Touchable : View;
+  const color = tone && tones[tone].text;
+
+  return (
+    <Container style={surfaces.row} {...containerProps}>
+      {Icon && <Icon color={color ?? colors.accent} size={20} />}
+      {leading}
+      <RowText detail={detail} title={title} titleStyle={color && { color }} />
+      {trailing}
+      {isPressable && <ChevronRight color={colors.secondary} size={18} />}
+    </Container>
+  );
+}

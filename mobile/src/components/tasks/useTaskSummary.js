@@ -1,0 +1,33 @@
+import { localDayOf } from "@fieldpace/rules/days";
+import { TASK_DEFAULTS } from "@fieldpace/rules/validation/task";
+import { useSelector } from "react-redux";
+import { selectToday } from "../../store/clock/clockSlice";
+import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
+import { selectRecord } from "../../store/records/recordSelectors";
+import { durationText, momentText, nearDayText, timeText } from "../../utils/dateText";
+import { isOverdue } from "./taskText";
+
+function dueText(task, today, headingDay) {
+  const day = localDayOf(task.dueAt);
+  if (day === headingDay) return timeText(task.dueAt);
+  return isOverdue(task, today) ? nearDayText(day, today) : momentText(task.dueAt, today);
+}
+
+// The line under a task's title, such as "10:00 · 60 min · Meeting". The day is left out when it is `underDay`, the
+// day of the heading above the row. `showsDay: false` does the same under a heading for today.
+export function useTaskSummary(task, { showsDay = true, underDay, showsOwner, showsProspect = true }) {
+  const today = useSelector(selectToday);
+  const ownerName = useSelector((state) => selectUsersById(state)[task.ownerId]?.name);
+  const typeName = useSelector((state) => selectActivityTypesById(state)[task.activityTypeId]?.name);
+  const prospectName = useSelector((state) => selectRecord(state, "pipelineItems", task.pipelineItemId)?.prospectName);
+  const hasChosenDuration = task.dueAt && task.durationMin && task.durationMin !== TASK_DEFAULTS.durationMin;
+
+  const parts = [
+    showsOwner && ownerName,
+    task.dueAt && dueText(task, today, showsDay ? underDay : today),
+    hasChosenDuration && durationText(task.durationMin),
+    typeName,
+    showsProspect && prospectName
+  ];
+  return parts.filter(Boolean).join(" · ");
+}

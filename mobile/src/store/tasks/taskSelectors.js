@@ -1,0 +1,11 @@
+import { selectStagesById } from "../records/organizationSelectors";
+import { selectOwnRecords, selectRecord } from "../records/recordSelectors";
+
+// The user's own prospect, if it is still in play and has no open task left. Otherwise null.
+export function selectProspectWithoutNextTask(state, prospectId) {
+  const prospect = selectRecord(state, "pipelineItems", prospectId);
+  if (!prospect || selectStagesById(state)[prospect.stageId]?.kind !== "open") return null;
+
+  const isNextTask = (task) => task.pipelineItemId === prospectId && task.status === "open";
+  return selectOwnRecords(state, "tasks").some(isNextTask) ? null : prospect;
+}
