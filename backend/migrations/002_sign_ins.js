@@ -19,6 +19,7 @@ export async function up(knex) {
     create index on refresh_tokens ("signInId") where "replacedAt" is null;
 
     create table invites (
+      id uuid not null,
       code text primary key,
       "orgId" uuid not null references organizations,
       role text not null check (role in ('agent', 'manager', 'admin')),
@@ -29,7 +30,7 @@ export async function up(knex) {
       "revokedAt" timestamptz,
       "usedBy" uuid references users
     );
-    create index on invites ("orgId", "createdAt", code);
+    create unique index on invites ("orgId", id);
 
     create table reset_codes (
       "userId" uuid primary key references users,

@@ -58,13 +58,13 @@ async function countFailure(counters) {
 
 /**
  * Runs `verify`, which must change nothing, unless this address has failed too often. Only failures count, since a
- * whole office signs in from one address.
+ * whole office signs in from one address. An account's passwords and codes (`guessed`) are counted apart, so that
+ * someone who has run out of tries at a forgotten password can still use a reset code.
  */
-export async function limitAttempts({ db }, { address, email }, verify) {
+export async function limitAttempts({ db }, { address, email, guessed }, verify) {
   const { byAccount, byAddress } = limitersOf(db);
-  const accountKey = digest(`${address} ${email}`);
   const counters = [
-    { limiter: byAccount, key: accountKey },
+    { limiter: byAccount, key: digest(`${address} ${email} ${guessed}`) },
     { limiter: byAddress, key: digest(String(address)) }
   ];
 

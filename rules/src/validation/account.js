@@ -1,9 +1,9 @@
 import * as z from "zod";
 import { MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from "../limits.js";
+import { NOTIFICATION_KINDS } from "../notifications.js";
 import { emailField, requiredText } from "./fields.js";
 import { currencyField, organizationNameField, weekdayField } from "./organization.js";
 
-const NOTIFICATION_KINDS = ["assigned", "achieved", "reminder", "summary"];
 const UNENCODABLE = /[\0\ud800-\udfff]/u;
 
 function utf8Length(text) {

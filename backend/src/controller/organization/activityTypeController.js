@@ -6,9 +6,8 @@ import {
   editActivityType,
   listActivityTypes
 } from "../../service/organization/activityTypeService.js";
-import { pageOfList, pathId, withOptionalId } from "./requests.js";
+import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
-const newSchema = withOptionalId(activityTypeSchema);
 const changesSchema = activityTypeSchema.partial();
 
 export default function activityTypeController(context) {
@@ -19,7 +18,7 @@ export default function activityTypeController(context) {
   });
 
   router.post("/activity-types", async (req, res) => {
-    res.status(201).json(await addActivityType(context, req.user, parseInput(newSchema, req.body)));
+    res.status(201).json(await addActivityType(context, req.user, parseNewEntry(activityTypeSchema, req)));
   });
 
   router.patch("/activity-types/:id", async (req, res) => {

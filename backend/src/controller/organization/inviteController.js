@@ -3,7 +3,7 @@ import { joiningSchema } from "@fieldpace/rules/validation/account";
 import { inviteSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addInvite, listInvites, revokeInvite } from "../../service/organization/inviteService.js";
-import { pageOfList } from "./requests.js";
+import { pageOfList, parseNewEntry } from "./requests.js";
 
 const pathSchema = joiningSchema.pick({ inviteCode: true });
 
@@ -11,11 +11,11 @@ export default function inviteController(context) {
   const router = Router();
 
   router.get("/invites", async (req, res) => {
-    res.json(pageOfList(req, await listInvites(context, req.user), "code"));
+    res.json(pageOfList(req, await listInvites(context, req.user)));
   });
 
   router.post("/invites", async (req, res) => {
-    res.status(201).json(await addInvite(context, req.user, parseInput(inviteSchema, req.body)));
+    res.status(201).json(await addInvite(context, req.user, parseNewEntry(inviteSchema, req)));
   });
 
   router.delete("/invites/:inviteCode", async (req, res) => {

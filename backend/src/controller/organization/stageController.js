@@ -2,9 +2,8 @@ import { Router } from "express";
 import { stageSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addStage, editStage, listStages } from "../../service/organization/stageService.js";
-import { pageOfList, pathId, withOptionalId } from "./requests.js";
+import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
-const newSchema = withOptionalId(stageSchema);
 const changesSchema = stageSchema.partial();
 
 export default function stageController(context) {
@@ -15,7 +14,7 @@ export default function stageController(context) {
   });
 
   router.post("/stages", async (req, res) => {
-    res.status(201).json(await addStage(context, req.user, parseInput(newSchema, req.body)));
+    res.status(201).json(await addStage(context, req.user, parseNewEntry(stageSchema, req)));
   });
 
   router.patch("/stages/:id", async (req, res) => {

@@ -2,9 +2,8 @@ import { Router } from "express";
 import { teamSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addTeam, editTeam, listTeams } from "../../service/organization/teamService.js";
-import { pageOfList, pathId, withOptionalId } from "./requests.js";
+import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
-const newSchema = withOptionalId(teamSchema);
 const changesSchema = teamSchema.partial();
 
 export default function teamController(context) {
@@ -15,7 +14,7 @@ export default function teamController(context) {
   });
 
   router.post("/teams", async (req, res) => {
-    res.status(201).json(await addTeam(context, req.user, parseInput(newSchema, req.body)));
+    res.status(201).json(await addTeam(context, req.user, parseNewEntry(teamSchema, req)));
   });
 
   router.patch("/teams/:id", async (req, res) => {

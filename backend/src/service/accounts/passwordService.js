@@ -6,7 +6,7 @@ import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
 import { hashPassword, isRightPassword } from "../../security/passwords.js";
 import { digest, makeCode } from "../../security/secrets.js";
 import { forbidden, notFound } from "../errors.js";
-import { requireAdmin } from "../organization/adminRules.js";
+import { writeAsAdmin } from "../organization/permissions.js";
 import { minutesAfter } from "./lifetimes.js";
 import { openSignIn } from "./tokenService.js";
 
@@ -26,7 +26,7 @@ function resetCodeExpired() {
 
 // Runs `work(trx, user)` for whoever knows this password, and throws `refusal()` at anyone else.
 async function withPassword(context, { address, email, password, refusal }, work) {
-  const credentials = await limitAttempts(context, { address, email }, async () => {
+  const credentials = await limitAttempts(context, { address, email, guessed: "password" }, async () => {
     const found = await findCredentials(context.db, { email });
     if (!(await isRightPassword(context.settings, password, found?.passwordHash))) throw refusal();
     return found;
@@ -58,7 +58,7 @@ export function changePassword(context, user, address, { currentPassword, newPas
 }
 
 export async function signInWithResetCode(context, address, { email, code, password }) {
-  const resetCode = await limitAttempts(context, { address, email }, async () => {
+  const resetCode = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
     const found = await resetCodes.findUnexpiredResetCode(context.db, { email, hash: digest(code) }, context.now());
     if (!found) throw resetCodeExpired();
     return found;
@@ -74,22 +74,21 @@ export async function signInWithResetCode(context, address, { email, code, passw
   });
 }
 
-async function issueResetCode({ db, now }, where, issuedBy) {
+async function issueResetCode(db, time, where, issuedBy) {
   const holder = await findUser(db, where);
   if (!holder) throw notFound("There is no such user");
   if (!holder.active) throw forbidden(`${holder.name} is deactivated. Reactivate them first.`);
 
   const code = makeCode();
-  const expiresAt = minutesAfter(now(), RESET_CODE_MINUTES).toISOString();
+  const expiresAt = minutesAfter(time, RESET_CODE_MINUTES).toISOString();
   await resetCodes.replaceResetCode(db, { userId: holder.id, hash: digest(code), issuedBy, expiresAt });
   return { code, expiresAt };
 }
 
 export function issueResetCodeAsAdmin(context, user, id) {
-  requireAdmin(user);
-  return issueResetCode(context, { id, orgId: user.orgId }, user.id);
+  return writeAsAdmin(context, user, (trx) => issueResetCode(trx, context.now(), { id, orgId: user.orgId }, user.id));
 }
 
-export function issueResetCodeAsOperator(context, email) {
-  return issueResetCode(context, { email }, null);
+export function issueResetCodeAsOperator({ db, now }, email) {
+  return issueResetCode(db, now(), { email }, null);
 }

@@ -82,7 +82,7 @@ function joinOrganization(context, account, { orgId, code }) {
 export async function signUp(context, address, input) {
   const { name, email, password, timeZone = "UTC", inviteCode } = input;
   await requireKnownTimeZone(context.db, timeZone);
-  const invite = await limitAttempts(context, { address, email }, async () => {
+  const invite = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
     const found = inviteCode && (await requireOpenInvite(context.db, inviteCode, context.now()));
     if (await findUser(context.db, { email })) throw emailTaken();
     return found;

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { findActivityTypes, saveActivityType } from "../../repository/organization/listRepository.js";
 import { invalid } from "../errors.js";
-import { requireEntry, requirePlaceInList, requireSaved, writeAsAdmin } from "./adminRules.js";
-import { rowsToRenumber, withEntryInPlace } from "./ordering.js";
+import { refreshGoalStatuses } from "../goals/goalStatusService.js";
+import { requireEntry, requirePlaceInList, requireSaved, rowsToRenumber, withEntryInPlace } from "./listRules.js";
+import { writeAsAdmin } from "./permissions.js";
 
 const NOUN = "activity type";
 
@@ -23,7 +23,7 @@ export function listActivityTypes({ db }, user) {
 export function addActivityType(context, user, input) {
   return writeAsAdmin(context, user, async (trx, nextSeq) => {
     const types = await findActivityTypes(trx, user.orgId);
-    const defaults = { id: randomUUID(), countsAsActivity: true, kind: null, order: types.length, archived: false };
+    const defaults = { countsAsActivity: true, kind: null, order: types.length, archived: false };
     const type = { ...defaults, ...input, orgId: user.orgId };
     return types.find(({ id }) => id === type.id) ?? storeActivityType(trx, nextSeq, types, type);
   });
@@ -32,6 +32,12 @@ export function addActivityType(context, user, input) {
 export function editActivityType(context, user, id, changes) {
   return writeAsAdmin(context, user, async (trx, nextSeq) => {
     const types = await findActivityTypes(trx, user.orgId);
-    return storeActivityType(trx, nextSeq, types, { ...requireEntry(types, id, NOUN), ...changes });
+    const before = requireEntry(types, id, NOUN);
+    const type = await storeActivityType(trx, nextSeq, types, { ...before, ...changes });
+    // A goal with no type of its own counts every type that counts as activity.
+    if (type.countsAsActivity !== before.countsAsActivity) {
+      await refreshGoalStatuses({ trx, nextSeq, now: context.now() }, { orgId: user.orgId });
+    }
+    return type;
   });
 }

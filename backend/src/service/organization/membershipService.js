@@ -5,7 +5,7 @@ import { deleteDevicesOfUser } from "../../repository/notifications/deviceReposi
 import { revokeInvites } from "../../repository/organization/inviteRepository.js";
 import { findTeams } from "../../repository/organization/listRepository.js";
 import { invalid, notFound } from "../errors.js";
-import { writeAsAdmin } from "./adminRules.js";
+import { writeAsAdmin } from "./permissions.js";
 import { removeManagerFromTeams, requireKnownTeam } from "./teamService.js";
 
 // Checked after the change and under the organization's lock, so two admins cannot each remove the other.

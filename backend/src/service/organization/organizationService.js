@@ -4,7 +4,7 @@ import {
   updateOrganization
 } from "../../repository/organization/organizationRepository.js";
 import { invalid } from "../errors.js";
-import { writeAsAdmin } from "./adminRules.js";
+import { writeAsAdmin } from "./permissions.js";
 
 export function readOrganization({ db }, user) {
   return findOrganization(db, user.orgId);

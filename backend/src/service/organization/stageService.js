@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { STAGE_KINDS } from "@fieldpace/rules/validation/organization";
 import { findStages, hasHeldProspects, saveStage } from "../../repository/organization/listRepository.js";
 import { invalid } from "../errors.js";
-import { requireEntry, requirePlaceInList, requireSaved, writeAsAdmin } from "./adminRules.js";
-import { rowsToRenumber, withEntryInPlace } from "./ordering.js";
+import { requireEntry, requirePlaceInList, requireSaved, rowsToRenumber, withEntryInPlace } from "./listRules.js";
+import { writeAsAdmin } from "./permissions.js";
 
 const NOUN = "stage";
 
@@ -33,7 +32,7 @@ export function listStages({ db }, user) {
 export function addStage(context, user, input) {
   return writeAsAdmin(context, user, async (trx, nextSeq) => {
     const stages = await findStages(trx, user.orgId);
-    const defaults = { id: randomUUID(), kind: "open", order: stages.length, archived: false };
+    const defaults = { kind: "open", order: stages.length, archived: false };
     const stage = { ...defaults, ...input, orgId: user.orgId };
     return stages.find(({ id }) => id === stage.id) ?? storeStage(trx, nextSeq, stages, stage);
   });

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { isLeader } from "@fieldpace/rules/access";
 import { findUsers } from "../../repository/accounts/userRepository.js";
 import { findTeams, saveTeam } from "../../repository/organization/listRepository.js";
 import { invalid } from "../errors.js";
-import { requireEntry, requirePlaceInList, requireSaved, writeAsAdmin } from "./adminRules.js";
+import { requireEntry, requirePlaceInList, requireSaved } from "./listRules.js";
+import { writeAsAdmin } from "./permissions.js";
 
 const NOUN = "team";
 
@@ -24,7 +24,7 @@ export function listTeams({ db }, user) {
 export function addTeam(context, user, input) {
   return writeAsAdmin(context, user, async (trx, nextSeq) => {
     const teams = await findTeams(trx, user.orgId);
-    const team = { id: randomUUID(), orgId: user.orgId, managerIds: [], ...input };
+    const team = { orgId: user.orgId, managerIds: [], ...input };
     return teams.find(({ id }) => id === team.id) ?? storeTeam(trx, nextSeq, teams, team);
   });
 }

@@ -1,19 +1,9 @@
-import { writeInOrganization } from "../../repository/orgWrite.js";
-import { forbidden, invalid, notFound } from "../errors.js";
+import { invalid, notFound } from "../errors.js";
+
+// What teams, activity types and stages have in common. `entries` is the organization's whole list of one of them.
 
 // Every phone holds these lists whole.
 const MAX_LIST_ENTRIES = 200;
-
-export function requireAdmin(user) {
-  if (user.role !== "admin") throw forbidden("Only an admin can do that");
-}
-
-export function writeAsAdmin({ db }, user, work) {
-  requireAdmin(user);
-  return writeInOrganization(db, user.orgId, work);
-}
-
-// The rest are the rules that teams, activity types and stages share. `entries` is the organization's whole list.
 
 export function requireEntry(entries, id, noun) {
   const entry = entries.find((candidate) => candidate.id === id);
@@ -34,4 +24,14 @@ export function requirePlaceInList(entries, entry, noun) {
 
 export function requireSaved(wasSaved) {
   if (!wasSaved) throw invalid({ id: "That id is already in use" });
+}
+
+// The list with `entry` at the position that its `order` names.
+export function withEntryInPlace(entries, entry) {
+  return entries.filter((other) => other.id !== entry.id).toSpliced(entry.order, 0, entry);
+}
+
+// The rows to save once the list is numbered from 0: `entry`, and each one whose position has changed.
+export function rowsToRenumber(entries, entry) {
+  return entries.flatMap((row, order) => (row === entry || row.order !== order ? [{ ...row, order }] : []));
 }

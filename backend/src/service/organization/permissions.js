@@ -1,0 +1,29 @@
+import { isLeader } from "@fieldpace/rules/access";
+import { findUser } from "../../repository/accounts/userRepository.js";
+import { writeInOrganization } from "../../repository/orgWrite.js";
+import { forbidden } from "../errors.js";
+
+function requireAdmin(user) {
+  if (!user.active || user.role !== "admin") throw forbidden("Only an admin can do that");
+}
+
+export function requireLeader(user) {
+  if (!user.active || !isLeader(user)) throw forbidden("Only a manager or an admin can do that");
+}
+
+// The user is read again under the lock, because the write that held it before may have demoted them.
+function writeAs(requireRole, { db }, user, work) {
+  return writeInOrganization(db, user.orgId, async (trx, nextSeq) => {
+    const writer = await findUser(trx, { id: user.id });
+    requireRole(writer);
+    return work(trx, nextSeq, writer);
+  });
+}
+
+export function writeAsAdmin(context, user, work) {
+  return writeAs(requireAdmin, context, user, work);
+}
+
+export function writeAsLeader(context, user, work) {
+  return writeAs(requireLeader, context, user, work);
+}
