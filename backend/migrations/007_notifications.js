@@ -20,9 +20,18 @@ export async function up(knex) {
       seq bigint not null
     );
     create index on notifications ("ownerId", seq);
+    create index on notifications ("createdAt");
+
+    -- Each reason to notify that has been acted on, such as one agent's summary for one day.
+    create table notified_occasions (
+      occasion text primary key,
+      "forgetAt" timestamptz
+    );
+
+    create index tasks_to_remind on tasks ("dueAt") where status = 'open' and "deletedAt" is null;
   `);
 }
 
 export async function down(knex) {
-  await knex.raw("drop table notifications, devices");
+  await knex.raw("drop index tasks_to_remind; drop table notified_occasions, notifications, devices");
 }

@@ -1,0 +1,3 @@
+export function findRecipient(db, id) {
+  return db("users").where({ id }).first("orgId", "active", "mutedNotifications");
+}
