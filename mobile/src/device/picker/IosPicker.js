@@ -1,0 +1,40 @@
+import NativePicker from "@react-native-community/datetimepicker";
+import { useState } from "react";
+import { colors } from "../../constants/theme";
+import PickerPanel from "./PickerPanel";
+
+// The month view cannot be drawn narrower than this. The wheels can.
+const CALENDAR_WIDTH = 320;
+
+// The native picker shows a value that is out of range as the nearest limit, and does not report having done so.
+function nearestAllowed(date, minimumDate, maximumDate) {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}
+
+// Drawn in place, not in a sheet, so that it also works in a dialog. The wheels report every turn, so the choice
+// counts only at Done.
+export default function IosPicker({ mode, value, minimumDate, maximumDate, onPick, onDismiss }) {
+  const [choice, setChoice] = useState(() => nearestAllowed(value, minimumDate, maximumDate));
+  const [width, setWidth] = useState(CALENDAR_WIDTH);
+
+  return (
+    <PickerPanel
+      onCancel={onDismiss}
+      onDone={() => onPick(choice)}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <NativePicker
+        mode={mode}
+        display={mode === "date" && width >= CALENDAR_WIDTH ? "inline" : "spinner"}
+        value={choice}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        accentColor={colors.accent}
+        themeVariant="light"
+        onValueChange={(_event, date) => setChoice(date)}
+      />
+    </PickerPanel>
+  );
+}
