@@ -1,7 +1,8 @@
 import * as z from "zod";
 import { amountError } from "../money.js";
 import { unitOf } from "../periods.js";
-import { dayField, flagField, idField, periodError, requiredText } from "./fields.js";
+import { dayField, flagField, idField, periodError, requiredText, typedAmountField } from "./fields.js";
+import { listQuery, queryFlagField } from "./records.js";
 
 export const GOAL_METRICS = ["activityCount", "productionAmount", "productionCount"];
 export const GOAL_STATUSES = ["active", "achieved", "missed", "archived"];
@@ -50,8 +51,23 @@ export function goalSchema(currency) {
   return withSpanningRules(goalFields, currency);
 }
 
-// One form sets the same goal for each of several people.
-export function newGoalsSchema(currency) {
-  const ownerIds = z.array(idField()).min(1, "Choose at least one person");
-  return withSpanningRules(goalFields.omit({ ownerId: true }).extend({ ownerIds }), currency);
+// The editor's values: a new goal can have a list of owners, and a money target is text, typed in major units.
+export function goalFormSchema(metric, currency) {
+  const owners = z.array(idField()).min(1, "Choose at least one person").or(idField());
+  const typedAmount = typedAmountField(currency).refine((amount) => amount > 0, "Enter an amount above zero");
+  const target = metric === "productionAmount" ? typedAmount : goalFields.shape.target;
+  return withSpanningRules(goalFields.omit({ ownerId: true, status: true }).extend({ owners, target }), currency);
 }
+
+export const goalChanges = goalFields.partial();
+
+export const goalListQuery = listQuery.extend({
+  archived: queryFlagField.optional(),
+  endsFrom: dayField.optional(),
+  endsBefore: dayField.optional(),
+  startsBy: dayField.optional(),
+  startsAfter: dayField.optional(),
+  status: z.enum(GOAL_STATUSES, "Give active, achieved, missed or archived").optional()
+});
+
+export const dayTotalsQuery = z.object({ id: idField(), from: dayField.optional(), to: dayField.optional() });

@@ -1,0 +1,5 @@
+import { recordDto } from "./recordFields.js";
+
+export function goalDto(row) {
+  return { ...recordDto("goals", row), actual: row.actual };
+}
