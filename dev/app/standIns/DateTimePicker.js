@@ -1,0 +1,34 @@
+import PickerPanel from "@fieldpace/mobile/src/device/picker/PickerPanel";
+import dayjs from "dayjs";
+import { useRef } from "react";
+
+const FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
+const INPUT_STYLE = { margin: 16, padding: 12, fontSize: 17, fontFamily: "system-ui" };
+
+export default function DateTimePicker({ mode, value, minimumDate, maximumDate, onPick, onDismiss }) {
+  const input = useRef(null);
+  const parts = { date: dayjs(value).format(FORMATS.date), time: dayjs(value).format(FORMATS.time) };
+  const limit = (date) => (date && mode === "date" ? dayjs(date).format(FORMATS.date) : undefined);
+
+  function onDone() {
+    if (!input.current.reportValidity()) return;
+    const { date, time } = { ...parts, [mode]: input.current.value };
+    onPick(new Date(`${date}T${time}`));
+  }
+
+  return (
+    <PickerPanel onCancel={onDismiss} onDone={onDone}>
+      <input
+        ref={input}
+        type={mode}
+        aria-label={`Choose a ${mode}`}
+        defaultValue={parts[mode]}
+        min={limit(minimumDate)}
+        max={limit(maximumDate)}
+        style={INPUT_STYLE}
+        required
+        autoFocus
+      />
+    </PickerPanel>
+  );
+}

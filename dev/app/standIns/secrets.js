@@ -1,0 +1,5 @@
+export default {
+  get: async (key) => localStorage.getItem(`secret.${key}`),
+  set: async (key, value) => localStorage.setItem(`secret.${key}`, value),
+  remove: async (key) => localStorage.removeItem(`secret.${key}`)
+};

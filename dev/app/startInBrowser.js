@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import browserDevice from "./browserDevice";
+
+// Screenshots name an API of their own in the address.
+const apiPort = new URLSearchParams(location.search).get("apiPort") ?? process.env.EXPO_PUBLIC_DEV_API_PORT;
+const apiUrl = `http://${location.hostname}:${Number(apiPort)}`;
+
+// Skia looks for CanvasKit as it loads, so the app can be required only once that is there.
+async function start() {
+  globalThis.CanvasKit = await globalThis.CanvasKitInit();
+  const { createApp } = require("@fieldpace/mobile/src/createApp");
+  registerRootComponent(createApp({ apiUrl, device: browserDevice }).App);
+}
+
+// Imported, CanvasKit would break the phone's bundles, which hold this file too. ../server/expo.js puts it in public/.
+const script = document.createElement("script");
+script.src = "/canvaskit.js";
+script.onload = start;
+document.head.append(script);
