@@ -7,7 +7,11 @@ const FAILURES_PER_ADDRESS = 200;
 const FAILURE_WINDOW_MINUTES = 15;
 
 // A refusal that someone could learn from by trying again and again: a wrong password, or a wrong code.
-export class FailedAttempt extends ApiError {}
+export class FailedAttempt extends ApiError {
+  constructor(status, code, message, field) {
+    super(status, code, message, field && { fields: { [field]: message } });
+  }
+}
 
 const limitersByDatabase = new WeakMap();
 

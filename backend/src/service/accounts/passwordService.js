@@ -16,12 +16,11 @@ function wrongCredentials() {
 
 // Not a 401, which would tell the phone that its token has expired.
 function wrongCurrentPassword() {
-  const message = "That is not your current password";
-  return new FailedAttempt(400, "invalid", message, { fields: { currentPassword: message } });
+  return new FailedAttempt(400, "invalid", "That is not your current password", "currentPassword");
 }
 
 function resetCodeExpired() {
-  return new FailedAttempt(410, "resetCodeExpired", "Wrong or expired reset code. Ask your admin for a new one.");
+  return new FailedAttempt(410, "resetCodeExpired", "This code has expired, or is not for this email", "code");
 }
 
 // Runs `work(trx, user)` for whoever knows this password, and throws `refusal()` at anyone else.

@@ -28,14 +28,13 @@ const FIRST_STAGES = [
 ];
 
 function emailTaken() {
-  const message = "This email already has an account. Sign in instead.";
-  return new FailedAttempt(400, "invalid", message, { fields: { email: message } });
+  return new FailedAttempt(400, "invalid", "This email already has an account. Sign in instead.", "email");
 }
 
 async function requireOpenInvite(db, code, time) {
   const invite = await findInvite(db, { code });
   if (invite && inviteStatus(invite, time.toISOString()) === "open") return invite;
-  throw new FailedAttempt(410, "inviteExpired", "Invite code expired");
+  throw new FailedAttempt(410, "inviteExpired", "Invite code expired", "inviteCode");
 }
 
 async function addUser(trx, fields) {

@@ -1,4 +1,4 @@
-import { canInvite, INVITE_DAYS } from "@fieldpace/rules/codes";
+import { canInvite, INVITE_DAYS, inviteStatus } from "@fieldpace/rules/codes";
 import * as invites from "../../repository/organization/inviteRepository.js";
 import { findTeams } from "../../repository/organization/listRepository.js";
 import { makeCode } from "../../security/secrets.js";
@@ -7,15 +7,19 @@ import { forbidden, invalid, notFound } from "../errors.js";
 import { requireLeader, writeAsLeader } from "./permissions.js";
 import { requireKnownTeam } from "./teamService.js";
 
+function withStatus(invite, time) {
+  return { ...invite, status: inviteStatus(invite, time.toISOString()) };
+}
+
 async function insertWithNewCode(trx, invite) {
   return (await invites.insertInvite(trx, { ...invite, code: makeCode() })) ?? insertWithNewCode(trx, invite);
 }
 
-export async function listInvites({ db }, user) {
+export async function listInvites({ db, now }, user) {
   requireLeader(user);
   const teams = await findTeams(db, user.orgId);
   const all = await invites.findInvites(db, user.orgId);
-  return all.filter((invite) => canInvite(user, invite, teams));
+  return all.filter((invite) => canInvite(user, invite, teams)).map((invite) => withStatus(invite, now()));
 }
 
 export function addInvite(context, user, input) {
@@ -26,12 +30,13 @@ export function addInvite(context, user, input) {
     if (!canInvite(leader, existing ?? input, teams)) {
       throw forbidden("A manager can invite only agents, to a team that they manage");
     }
-    if (existing) return existing;
+    if (existing) return withStatus(existing, context.now());
     requireKnownTeam(teams, input.teamId);
 
     const createdAt = context.now();
     const expiresAt = daysAfter(createdAt, INVITE_DAYS);
-    return insertWithNewCode(trx, { ...input, orgId, createdBy: user.id, createdAt, expiresAt });
+    const invite = await insertWithNewCode(trx, { ...input, orgId, createdBy: user.id, createdAt, expiresAt });
+    return withStatus(invite, createdAt);
   });
 }
 
