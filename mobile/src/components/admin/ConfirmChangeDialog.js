@@ -1,0 +1,16 @@
+import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useServerAction } from "../settings/useServerAction";
+
+// Asks before a change that takes something away, and stays open until the server has made it. `change` is its thunk.
+export default function ConfirmChangeDialog({ change, onClose, ...dialogProps }) {
+  const { run, isBusy } = useServerAction();
+  return (
+    <ConfirmDialog
+      isBusy={isBusy}
+      isDestructive
+      onClose={onClose}
+      onConfirm={() => run(change, onClose)}
+      {...dialogProps}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useSelector } from "react-redux";
+import EntrySection from "../../components/admin/EntrySection";
+import HeaderAction from "../../components/layout/HeaderAction";
+import ScrollPage from "../../components/layout/ScrollPage";
+import ConnectionNotice from "../../components/settings/ConnectionNotice";
+import { useRefresh } from "../../hooks/useRefresh";
+import { saveActivityType } from "../../store/accounts/adminThunks";
+import { selectActivityTypes } from "../../store/records/organizationSelectors";
+
+const USES = { call: "used for logged calls", meeting: "used for booked meetings" };
+
+function detailOf({ countsAsActivity, kind }) {
+  const counting = countsAsActivity ? "Counts as activity" : "Not counted as activity";
+  return USES[kind] ? `${counting} · ${USES[kind]}` : counting;
+}
+
+export default function ActivityTypesScreen({ navigation }) {
+  const types = useSelector(selectActivityTypes);
+  const refresh = useRefresh();
+  const onOpen = ({ id }) => navigation.navigate("ActivityTypeEditor", { id });
+
+  return (
+    <ScrollPage {...refresh}>
+      <HeaderAction label="Add" onPress={() => navigation.navigate("ActivityTypeEditor", {})} />
+      <ConnectionNotice />
+      <EntrySection
+        detailOf={detailOf}
+        entries={types.filter((type) => !type.archived)}
+        onOpen={onOpen}
+        save={saveActivityType}
+        title="In use"
+      />
+      <EntrySection entries={types.filter((type) => type.archived)} onOpen={onOpen} title="Archived" />
+    </ScrollPage>
+  );
+}

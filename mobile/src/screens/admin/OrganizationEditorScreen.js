@@ -1,0 +1,39 @@
+import { organizationSchema } from "@fieldpace/rules/validation/organization";
+import { useSelector } from "react-redux";
+import SelectField from "../../components/forms/SelectField";
+import TextField from "../../components/forms/TextField";
+import FormPage from "../../components/layout/FormPage";
+import ConnectionNotice from "../../components/settings/ConnectionNotice";
+import CurrencyField from "../../components/settings/CurrencyField";
+import { useServerEditor } from "../../components/settings/useServerEditor";
+import { weekdayOptions } from "../../components/settings/weekdays";
+import { saveOrganization } from "../../store/accounts/adminThunks";
+import { selectOrganization } from "../../store/records/organizationSelectors";
+
+const MONDAY = 1;
+const WEEKDAYS = weekdayOptions(MONDAY);
+
+export default function OrganizationEditorScreen() {
+  const { name, weekStart, currency } = useSelector(selectOrganization);
+  const form = useServerEditor({
+    schema: organizationSchema,
+    defaultValues: { name, weekStart, currency },
+    save: saveOrganization,
+    savedMessage: "Organization saved"
+  });
+
+  return (
+    <FormPage form={form} saveLabel="Save organization">
+      <ConnectionNotice />
+      <TextField autoCapitalize="words" form={form} hint="Shown on reports and invites" label="Name" name="name" />
+      <SelectField
+        form={form}
+        hint="For reports and new weekly goals"
+        label="First day of the week"
+        name="weekStart"
+        options={WEEKDAYS}
+      />
+      <CurrencyField form={form} />
+    </FormPage>
+  );
+}

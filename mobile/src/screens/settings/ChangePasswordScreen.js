@@ -1,0 +1,27 @@
+import { passwordChangeSchema } from "@fieldpace/rules/validation/account";
+import { Text } from "react-native";
+import PasswordField from "../../components/forms/PasswordField";
+import FormPage from "../../components/layout/FormPage";
+import ConnectionNotice from "../../components/settings/ConnectionNotice";
+import NewPasswordField from "../../components/settings/NewPasswordField";
+import { useServerEditor } from "../../components/settings/useServerEditor";
+import { textStyles } from "../../constants/theme";
+import { changePassword } from "../../store/accounts/profileThunks";
+
+export default function ChangePasswordScreen() {
+  const form = useServerEditor({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: "", newPassword: "" },
+    save: changePassword,
+    savedMessage: "Password changed"
+  });
+
+  return (
+    <FormPage form={form} saveLabel="Save password">
+      <ConnectionNotice />
+      <Text style={textStyles.secondary}>You stay signed in on this phone, and are signed out of any others.</Text>
+      <PasswordField form={form} label="Current password" name="currentPassword" next="newPassword" />
+      <NewPasswordField form={form} label="New password" name="newPassword" />
+    </FormPage>
+  );
+}
