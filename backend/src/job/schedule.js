@@ -1,4 +1,5 @@
 import { closeEndedGoals } from "../service/goals/goalStatusService.js";
+import { extendGoalSeries } from "../service/goals/seriesService.js";
 import { purgeDeletedRecords } from "../service/history/purgeService.js";
 import { trimInboxes } from "../service/notifications/inboxService.js";
 import { queueReminders, queueSummaries } from "../service/notifications/scheduledNotifications.js";
@@ -9,6 +10,7 @@ export const SCHEDULED_JOBS = [
   { job: queueSummaries, cron: "* * * * *" },
   // Some zones reach midnight at a quarter or half past the hour.
   { job: closeEndedGoals, cron: "*/15 * * * *" },
+  { job: extendGoalSeries, cron: "*/15 * * * *" },
   { job: purgeDeletedRecords, cron: "20 * * * *" },
   { job: trimInboxes, cron: "40 * * * *" }
 ];

@@ -1,0 +1,99 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { notifyTaskAssigned } from "../../src/service/notifications/notify.js";
+import { api, create, editTask, inboxOf, newFirm, runJobs } from "./setUp.js";
+
+const DONE = { status: "done", completedAt: "2027-01-07T15:00:00Z" };
+
+async function deliveredTo(person) {
+  await runJobs();
+  return (await inboxOf(person)).map(({ kind, title, body, recordId }) => ({ kind, title, body, recordId }));
+}
+
+async function reachGoal({ agent, types }) {
+  const week = { startDate: "2027-01-04", endDate: "2027-01-10" };
+  const goal = await create(agent, "/goals", { title: "One call", metric: "activityCount", target: 1, ...week });
+  const call = await create(agent, "/tasks", { title: "Call", activityTypeId: types.Call.id, ...DONE });
+  return { goal, call };
+}
+
+test("an assigned task tells its owner who assigned it and its title, and not its notes", async () => {
+  const { manager, agent } = await newFirm();
+  const task = await create(manager, "/tasks", { title: "Call Harbor Dental", notes: "Private", ownerId: agent.id });
+
+  assert.deepEqual(await deliveredTo(agent), [
+    { kind: "assigned", title: "Max Manager assigned you a task", body: "Call Harbor Dental", recordId: task.id }
+  ]);
+});
+
+test("a task that one makes for oneself sends nothing", async () => {
+  const { agent } = await newFirm();
+  await create(agent, "/tasks", { title: "Send forms" });
+
+  assert.deepEqual(await deliveredTo(agent), []);
+});
+
+test("a reassigned task notifies its new owner alone", async () => {
+  const { manager, agent, colleague } = await newFirm();
+  await editTask(manager, await create(agent, "/tasks", { title: "Send forms" }), { ownerId: colleague.id });
+
+  assert.equal((await deliveredTo(colleague)).length, 1);
+  assert.equal((await deliveredTo(agent)).length, 0);
+});
+
+test("an assignment that is sent twice notifies once", async () => {
+  const { manager, agent } = await newFirm();
+  const task = { id: randomUUID(), title: "Send forms", ownerId: agent.id, updatedAt: "2027-01-07T15:00:00Z" };
+  const headers = { "Idempotency-Key": randomUUID() };
+  await manager.post("/tasks", task, headers);
+  await manager.post("/tasks", task, headers);
+
+  assert.equal((await deliveredTo(agent)).length, 1);
+});
+
+test("a write that is rolled back notifies nobody", async () => {
+  const { manager, agent } = await newFirm();
+  const trx = await api.db.transaction();
+  await notifyTaskAssigned(trx, { id: randomUUID(), title: "Send forms", ownerId: agent.id, status: "open" }, manager);
+  await trx.rollback();
+
+  assert.deepEqual(await deliveredTo(agent), []);
+});
+
+test("reaching a goal congratulates its owner", async () => {
+  const firm = await newFirm();
+  const { goal } = await reachGoal(firm);
+
+  assert.deepEqual(await deliveredTo(firm.agent), [
+    { kind: "achieved", title: "Goal achieved", body: "One call", recordId: goal.id }
+  ]);
+});
+
+test("a goal that is reached, lost and reached again is congratulated once", async () => {
+  const firm = await newFirm();
+  const { call } = await reachGoal(firm);
+  await editTask(firm.agent, call, { status: "open" });
+  await editTask(firm.agent, call, DONE);
+
+  assert.equal((await deliveredTo(firm.agent)).length, 1);
+});
+
+test("a kind that the user has muted is not sent, and the others are", async () => {
+  const firm = await newFirm();
+  await firm.agent.patch("/me", { mutedNotifications: ["assigned"] });
+  await create(firm.manager, "/tasks", { title: "Send forms", ownerId: firm.agent.id });
+  await reachGoal(firm);
+
+  const kinds = (await deliveredTo(firm.agent)).map(({ kind }) => kind);
+  assert.deepEqual(kinds, ["achieved"]);
+});
+
+test("a user who is deactivated before the job runs is sent nothing", async () => {
+  const { admin, manager, agent } = await newFirm();
+  await create(manager, "/tasks", { title: "Send forms", ownerId: agent.id });
+  await admin.patch(`/users/${agent.id}`, { active: false });
+  await runJobs();
+
+  assert.deepEqual(await api.db("notifications").where({ ownerId: agent.id }), []);
+});
