@@ -11,7 +11,7 @@ export function openQueueStorage(folder) {
       const edits = await Promise.all((await folder.names()).map(readEdit));
       return edits.sort((first, second) => first.order - second.order);
     },
-    save: (edit) => folder.write({ [edit.key]: edit }),
-    remove: (key) => folder.remove([key])
+    save: (edits) => folder.write(Object.fromEntries(edits.map((edit) => [edit.key, edit]))),
+    remove: folder.remove
   };
 }

@@ -22,12 +22,22 @@ export function openUserStorage(keyValue, userId) {
   }
 
   // The server can send its rows again, but an edit exists only here, so on a full phone the copies make room.
-  async function saveEdit(edit) {
+  async function saveEdits(edits) {
     try {
-      await queue.save(edit);
+      await queue.save(edits);
     } catch {
       await clearCopies();
-      await queue.save(edit);
+      await queue.save(edits);
+    }
+  }
+
+  // iOS can store a part of a batch. The user hears that none was stored, so none may come back at the next start.
+  async function addEdits(edits) {
+    try {
+      await saveEdits(edits);
+    } catch (error) {
+      await queue.remove(edits.map((edit) => edit.key));
+      throw error;
     }
   }
 
@@ -42,8 +52,9 @@ export function openUserStorage(keyValue, userId) {
         settings: await settings.readAll().catch(() => settings.clear().then(() => ({})))
       })),
     saveCache: (records) => saveCopy(() => cache.save(records)),
-    saveEdit: (edit) => inTurn(() => saveEdit(edit)),
-    removeEdit: (key) => inTurn(() => queue.remove(key)),
+    addEdits: (edits) => inTurn(() => addEdits(edits)),
+    replaceEdit: (edit) => inTurn(() => saveEdits([edit])),
+    removeEdit: (key) => inTurn(() => queue.remove([key])),
     readAnswer: (key) => inTurn(() => answers.read(key)),
     saveAnswer: (key, answer) => saveCopy(() => answers.save(key, answer)),
     saveSetting: (name, value) => saveCopy(() => settings.write({ [name]: value ?? null })),

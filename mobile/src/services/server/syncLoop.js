@@ -17,15 +17,21 @@ export function startSyncLoop({ syncOnce, isForeground }) {
     if (isStopped) return false;
 
     const isSynced = await syncOnce();
-    if (!isStopped && isForeground()) timer = setTimeout(request, isSynced ? POLL_MS : retryMs);
+    if (!isStopped && isForeground()) timer = setTimeout(queueRun, isSynced ? POLL_MS : retryMs);
     retryMs = isSynced ? FIRST_RETRY_MS : Math.min(retryMs * 2, POLL_MS);
     return isSynced;
   }
 
-  // Resolves, with whether it worked, after a run that began later than this call.
-  function request() {
+  function queueRun() {
     nextRun ??= inTurn(run);
     return nextRun;
+  }
+
+  // Resolves, with whether it worked, after a run that began later than this call.
+  // It starts the backing off afresh: the first try after a reconnect often fails, and the second should not be late.
+  function request() {
+    retryMs = FIRST_RETRY_MS;
+    return queueRun();
   }
 
   function stop() {

@@ -6,9 +6,9 @@ import { readClock } from "../clock/clockSlice";
 import { selectCurrency } from "../records/organizationSelectors";
 import { selectRecord } from "../records/recordSelectors";
 import { selectMyId } from "../session/sessionSlice";
-import { editNotStored, editQueued, refusalDismissed, selectWaitingEdits } from "./queueSlice";
+import { editNotStored, editsQueued, refusalDismissed, selectWaitingEdits } from "./queueSlice";
 
-// Each thunk here resolves once its edit is stored on the phone, with the record, or with null if it could not be.
+// Each thunk here resolves once its edits are stored on the phone, with the records, or with null if they are not.
 
 const DEFAULTS = {
   tasks: TASK_DEFAULTS,
@@ -27,38 +27,58 @@ function latestOf(...times) {
   return times.filter(Boolean).sort().at(-1);
 }
 
-function queueEdit(action, collection, base, changes) {
+function draftEdit(state, now, { collection, base, changes }) {
+  const current = selectRecord(state, collection, base.id);
+  const updatedAt = latestOf(now, base.updatedAt, current?.updatedAt);
+  return { id: base.id, updatedAt, label: labelOf({ ...base, ...changes }, selectCurrency(state)) };
+}
+
+// Each request is { action, collection, base, changes }.
+function queueEdits(requests) {
   return (dispatch, getState, { device, session, inEditTurn }) =>
     inEditTurn(async () => {
-      const state = getState();
-      const current = selectRecord(state, collection, base.id);
-      const updatedAt = latestOf(dispatch(readClock()), base.updatedAt, current?.updatedAt);
-      const record = { ...base, ...changes, updatedAt };
-      const order = (selectWaitingEdits(state).at(-1)?.order ?? 0) + 1;
-      const label = labelOf(record, selectCurrency(state));
-      const edit = { key: device.newId(), order, action, collection, id: base.id, changes, updatedAt, label, base };
+      const now = dispatch(readClock());
+      const lastOrder = selectWaitingEdits(getState()).at(-1)?.order ?? 0;
+      const edits = requests.map((request, index) => ({
+        ...request,
+        ...draftEdit(getState(), now, request),
+        key: device.newId(),
+        order: lastOrder + 1 + index
+      }));
 
       try {
-        await session.storage.saveEdit(edit);
+        await session.storage.addEdits(edits);
       } catch {
         dispatch(editNotStored());
         return null;
       }
       // An edit that is stored while its user is being signed out waits for their next sign-in.
-      if (!session.ending) dispatch(editQueued(edit));
+      if (!session.ending) dispatch(editsQueued(edits));
       session.syncLoop.request();
-      return record;
+      return edits.map(({ base, changes, updatedAt }) => ({ ...base, ...changes, updatedAt }));
     });
 }
 
-export function addRecord(collection, { id, ...fields }) {
+function onlyRecordOf(thunk) {
+  return async (dispatch) => (await dispatch(thunk))?.[0] ?? null;
+}
+
+export function addRecords(collection, fieldsOfEach) {
   return (dispatch, getState, { device }) => {
     const createdBy = selectMyId(getState());
-    const createdAt = dispatch(readClock());
-    const base = { ...DEFAULTS[collection], id: id ?? device.newId(), ownerId: createdBy, createdBy, createdAt };
-    const given = Object.entries(fields).filter(([, value]) => value !== undefined);
-    return dispatch(queueEdit("add", collection, base, Object.fromEntries(given)));
+    const blank = { ...DEFAULTS[collection], ownerId: createdBy, createdBy, createdAt: dispatch(readClock()) };
+    const requests = fieldsOfEach.map(({ id, ...fields }) => ({
+      action: "add",
+      collection,
+      base: { ...blank, id: id ?? device.newId() },
+      changes: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined))
+    }));
+    return dispatch(queueEdits(requests));
   };
+}
+
+export function addRecord(collection, fields) {
+  return onlyRecordOf(addRecords(collection, [fields]));
 }
 
 // Only fields that differ from `record` are sent, so that the edit cannot undo what someone else changed meanwhile.
@@ -71,16 +91,20 @@ export function editRecord(collection, record, fields) {
     const groupOf = (name) => FIELD_GROUPS[collection].find((group) => group.includes(name)) ?? [name];
     const valueOf = (name) => (differing.includes(name) ? fields[name] : record[name]);
     const changes = Object.fromEntries(differing.flatMap(groupOf).map((name) => [name, valueOf(name)]));
-    return dispatch(queueEdit("edit", collection, record, changes));
+    return dispatch(onlyRecordOf(queueEdits([{ action: "edit", collection, base: record, changes }])));
   };
 }
 
+export function removeRecords(collection, records) {
+  return queueEdits(records.map((base) => ({ action: "remove", collection, base, changes: {} })));
+}
+
 export function removeRecord(collection, record) {
-  return queueEdit("remove", collection, record, {});
+  return onlyRecordOf(removeRecords(collection, [record]));
 }
 
 export function restoreRecord(collection, record) {
-  return queueEdit("restore", collection, record, {});
+  return onlyRecordOf(queueEdits([{ action: "restore", collection, base: record, changes: {} }]));
 }
 
 export function dismissNotSaved(key) {

@@ -11,8 +11,8 @@ const queueSlice = createSlice({
   name: "queue",
   initialState: { waiting: [], notSaved: [], isStorageFailing: false },
   reducers: {
-    editQueued(state, { payload: edit }) {
-      state.waiting.push(edit);
+    editsQueued(state, { payload: edits }) {
+      state.waiting.push(...edits);
       state.isStorageFailing = false;
     },
     editNotStored(state) {
@@ -43,6 +43,6 @@ const queueSlice = createSlice({
   }
 });
 
-export const { editQueued, editNotStored, editAccepted, editRefused, refusalDismissed } = queueSlice.actions;
+export const { editsQueued, editNotStored, editAccepted, editRefused, refusalDismissed } = queueSlice.actions;
 export const { selectWaitingEdits, selectWaitingCount, selectNotSaved, selectIsStorageFailing } = queueSlice.selectors;
 export default queueSlice;

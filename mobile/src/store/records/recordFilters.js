@@ -21,6 +21,7 @@ const FILTERS = {
   endsFrom: (day) => (goal) => goal.endDate >= day,
   endsBefore: (day) => (goal) => goal.endDate < day,
   startsBy: (day) => (goal) => goal.startDate <= day,
+  startsAfter: (day) => (goal) => goal.startDate > day,
   from: (day) => (sale) => sale.date >= day,
   to: (day) => (sale) => sale.date <= day
 };

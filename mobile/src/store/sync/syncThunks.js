@@ -20,7 +20,7 @@ function sendOldestEdit() {
     if (refusal) {
       // What the user typed stays. The rest of the record goes, since it may no longer be theirs to see.
       const refused = { ...edit, base: undefined, refusal };
-      await storage.saveEdit(refused);
+      await storage.replaceEdit(refused);
       dispatch(editRefused(refused));
       return;
     }
@@ -40,7 +40,7 @@ function pull() {
       if (page.reset) await storage.clearCopies();
       dispatch(pagePulled(page));
 
-      if (page.reset || selectReach(getState()) !== reach) {
+      if (page.reset || page.lostSight || selectReach(getState()) !== reach) {
         dispatch(answersCleared());
         await storage.clearAnswers();
       }

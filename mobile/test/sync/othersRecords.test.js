@@ -1,0 +1,48 @@
+import { answerKey, selectAnswer } from "../../src/store/server/answersSlice";
+import { loadAnswer, loadNextPage } from "../../src/store/server/serverThunks";
+import { create, newFirm } from "../support/newFirm";
+import { openStore } from "../support/storePhone";
+import { storedText } from "./syncHelpers";
+
+let firm;
+let phone;
+let task;
+
+beforeEach(async () => {
+  firm = await newFirm();
+  task = await create(firm.agent, "/tasks", { title: "Review", notes: "Private matter" });
+  phone = await openStore(firm.manager);
+  await phone.dispatch(loadAnswer("/tasks"));
+});
+
+function listedTasks(params) {
+  return phone.select(selectAnswer, answerKey("/tasks", params)).data.items;
+}
+
+test("the last list of an agent's tasks is readable after a start with no signal", async () => {
+  phone.goOffline();
+  await phone.restart();
+  await phone.dispatch(loadAnswer("/tasks"));
+
+  expect(listedTasks()).toMatchObject([{ notes: "Private matter" }]);
+});
+
+test("a list that is loaded again is as long as it was scrolled", async () => {
+  await create(firm.agent, "/tasks", { title: "Second" });
+  await phone.dispatch(loadAnswer("/tasks", { limit: 1 }));
+  await phone.dispatch(loadNextPage("/tasks", { limit: 1 }));
+  await phone.dispatch(loadAnswer("/tasks", { limit: 1 }));
+
+  expect(listedTasks({ limit: 1 })).toHaveLength(2);
+});
+
+test.each([
+  ["the manager is demoted", () => firm.admin.patch(`/users/${firm.manager.id}`, { role: "agent" })],
+  ["the agent leaves the team", () => firm.admin.patch(`/users/${firm.agent.id}`, { teamId: null })],
+  ["the task goes to someone outside the team", () => firm.admin.patch(`/tasks/${task.id}`, { ownerId: firm.admin.id })]
+])("the manager's phone forgets an agent's notes when %s", async (when, change) => {
+  await change();
+  await phone.synced();
+
+  expect(storedText(phone)).not.toContain("Private matter");
+});
