@@ -1,0 +1,16 @@
+import { phoneSettingChanged } from "../phone/phoneSettingsSlice";
+import { notificationAccessRead } from "./alertsSlice";
+import { READ_SETTING, selectUnreportedReadIds } from "./inboxSelectors";
+
+export function requestNotificationAccess() {
+  return async (dispatch, getState, { device }) => {
+    dispatch(notificationAccessRead(await device.notifications.requestAccess().catch(() => "denied")));
+  };
+}
+
+export function markMessagesRead(ids) {
+  return (dispatch, getState) => {
+    const value = [...new Set([...selectUnreportedReadIds(getState()), ...ids])];
+    return dispatch(phoneSettingChanged({ name: READ_SETTING, value }));
+  };
+}
