@@ -9,5 +9,5 @@ export default function FormError({ form, isDark, mentionsFields }) {
   const withoutField = names.find((name) => !form.shownFields.has(name));
 
   if (withoutField) return <ErrorText isDark={isDark} message={errors[withoutField].message} />;
-  return mentionsFields && names.length > 0 && <ErrorText message="Check the fields marked in red" />;
+  return mentionsFields && names.length > 0 && <ErrorText isDark={isDark} message="Check the fields marked in red" />;
 }

@@ -1,32 +1,14 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../constants/theme";
 import Button from "../basics/Button";
-import DiscardDialog from "../dialogs/DiscardDialog";
+import DiscardGuard from "../forms/DiscardGuard";
 import FormError from "../forms/FormError";
 
 // Keeps the line under the focused field, where its error or hint appears, above the Save bar.
 const ROOM_UNDER_FIELD = 48;
-
-function DiscardGuard({ form }) {
-  const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
-
-  usePreventRemove(form.isDirty, ({ data }) => {
-    if (form.isHandedOver()) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
-  });
-
-  function onDiscard() {
-    setHeldAction(null);
-    navigation.dispatch(heldAction);
-  }
-
-  return heldAction && <DiscardDialog onDiscard={onDiscard} onKeep={() => setHeldAction(null)} />;
-}
 
 export default function FormPage({ form, saveLabel, children }) {
   const insets = useSafeAreaInsets();

@@ -4,7 +4,8 @@ import { colors, surfaces, tones } from "../../constants/theme";
 import Touchable from "../basics/Touchable";
 import RowText from "./RowText";
 
-export default function MenuRow({ title, detail, icon: Icon, leading, trailing, tone, ...containerProps }) {
+// A row that can be pressed shows a chevron, unless `isAction` says that it acts at once and opens nothing.
+export default function MenuRow({ title, detail, icon: Icon, leading, trailing, tone, isAction, ...containerProps }) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   const color = tone && tones[tone].text;
@@ -15,7 +16,7 @@ export default function MenuRow({ title, detail, icon: Icon, leading, trailing, 
       {leading}
       <RowText detail={detail} title={title} titleStyle={color && { color }} />
       {trailing}
-      {isPressable && <ChevronRight color={colors.secondary} size={18} />}
+      {isPressable && !isAction && <ChevronRight color={colors.secondary} size={18} />}
     </Container>
   );
 }

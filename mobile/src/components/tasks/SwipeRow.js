@@ -5,7 +5,7 @@ import { colors, spacing } from "../../constants/theme";
 
 const ACTS_AFTER = 64;
 
-// A swipe to the right past a short distance runs the action, and the row springs back. `id` names what the row
+// A swipe either way past a short distance runs the action, and the row springs back. `id` names what the row
 // shows: when a list reuses the row for something else, it starts closed.
 export default function SwipeRow({ id, label, icon: Icon, color, onSwipe, children }) {
   const swipeable = useRef(null);
@@ -37,6 +37,8 @@ export default function SwipeRow({ id, label, icon: Icon, color, onSwipe, childr
       onSwipeableWillOpen={onWillOpen}
       overshootFriction={8}
       renderLeftActions={renderAction}
+      renderRightActions={renderAction}
+      rightThreshold={ACTS_AFTER}
     >
       {children}
     </ReanimatedSwipeable>
@@ -47,6 +49,6 @@ const styles = StyleSheet.create({
   front: { backgroundColor: colors.card },
   action: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: spacing.gutter },
   // Wider than the action, so that its colour fills the gap when the row is pulled further.
-  backdrop: { position: "absolute", top: 0, bottom: 0, left: 0, width: "300%" },
+  backdrop: { position: "absolute", top: 0, bottom: 0, left: "-200%", right: "-200%" },
   label: { fontSize: 14, fontWeight: "700", color: colors.onDark }
 });

@@ -46,5 +46,11 @@ export function useTaskActions() {
     return removed;
   }
 
-  return { setStatus, moveToDay, remove, askWhereToMove: (task) => showPrompt({ taskToMove: task }) };
+  return {
+    setStatus,
+    moveToDay,
+    remove,
+    askWhereToMove: (task) => showPrompt({ taskToMove: task }),
+    askToRecount: (tally) => showPrompt({ tallyToRecount: tally })
+  };
 }

@@ -1,0 +1,86 @@
+import { randomUUID } from "node:crypto";
+
+const LONG_TITLE =
+  "Prepare the annual review for the Wróbelak-Dalcourt family trust, with the rollover forms and both illustrations signed";
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function addOverdueTask(app) {
+  const id = randomUUID();
+  await app.api("POST", "/tasks", {
+    id,
+    title: LONG_TITLE,
+    notes: "Both trustees will be there. Ask about the second property before quoting.",
+    dueAt: new Date(Date.now() - 40 * DAY_MS).toISOString(),
+    durationMin: 60,
+    updatedAt: new Date().toISOString()
+  });
+  await app.sync();
+  await app.tap("Tasks");
+  return id;
+}
+
+function tapping(...names) {
+  return async (app) => {
+    for (const name of names) await app.tap(name);
+  };
+}
+
+const openNewTask = tapping("Add", "New task");
+
+export default [
+  { name: "list", as: "agent", show: tapping("Tasks") },
+  { name: "empty", as: "newcomer", show: tapping("Tasks") },
+  { name: "done", as: "agent", show: tapping("Tasks", "Status: Open", "Done") },
+  { name: "everyone", as: "agent", show: tapping("Tasks", "Everyone") },
+  { name: "person", as: "manager", show: tapping("Tasks", "Person…") },
+  { name: "quick-menu", as: "agent", show: tapping("Add") },
+  {
+    name: "offline",
+    as: "agent",
+    async show(app) {
+      await app.goOffline();
+      await openNewTask(app);
+      await app.type("Title", "Call back about the term quote");
+      await app.tap("Save task");
+      await app.tap("Tasks");
+    }
+  },
+  {
+    name: "failing",
+    as: "agent",
+    async show(app) {
+      await app.failRequests("/tasks");
+      await app.tap("Tasks");
+      await app.tap("Everyone");
+      await app.see("Try again");
+    }
+  },
+  {
+    name: "editor",
+    as: "agent",
+    async show(app) {
+      await openNewTask(app);
+      await app.type("Title", "Fact-find for the group plan");
+      await app.tap("Meeting");
+      await app.tap("Tomorrow");
+    }
+  },
+  { name: "editor-errors", as: "agent", show: tapping("Add", "New task", "Save task") },
+  { name: "editor-goal", as: "agent", show: tapping("Add", "New task", "Goal: None") },
+  {
+    name: "detail",
+    as: "newcomer",
+    async show(app) {
+      await addOverdueTask(app);
+      await app.tap(LONG_TITLE);
+    }
+  },
+  {
+    name: "move",
+    as: "newcomer",
+    async show(app) {
+      await addOverdueTask(app);
+      await app.tap(`Move overdue ${LONG_TITLE}`);
+    }
+  }
+];

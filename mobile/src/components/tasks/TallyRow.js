@@ -1,0 +1,33 @@
+import { activityNoun } from "@fieldpace/rules/goals/goalText";
+import { numberText } from "@fieldpace/rules/money";
+import Tally5 from "lucide-react-native/icons/tally-5";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { tones } from "../../constants/theme";
+import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
+import { selectMyId } from "../../store/session/sessionSlice";
+import MenuRow from "../rows/MenuRow";
+import { useTaskActions } from "./useTaskActions";
+
+// One person's tallies of one type on one day, as one line: "40 calls logged". `tally` is any one of them.
+export default function TallyRow({ tally, count, isPartial, showsOwner }) {
+  const { ownerId, activityTypeId } = tally;
+  const { askToRecount } = useTaskActions();
+  const isMine = useSelector(selectMyId) === ownerId;
+  const owner = useSelector(selectUsersById)[ownerId];
+  const typeName = useSelector(selectActivityTypesById)[activityTypeId]?.name ?? tally.title;
+  const figure = `${numberText(count)}${isPartial ? "+" : ""}`;
+
+  return (
+    <MenuRow
+      detail={[showsOwner && owner?.name, isMine && "Tap to correct the count"].filter(Boolean).join(" · ")}
+      leading={<Tally5 color={tones.success.text} size={22} style={styles.icon} />}
+      onPress={isMine ? () => askToRecount(tally) : undefined}
+      title={`${figure} ${activityNoun(typeName, count)} logged`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginHorizontal: 3 }
+});

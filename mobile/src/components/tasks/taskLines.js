@@ -1,0 +1,50 @@
+import { localDayOf, localTimeOn } from "@fieldpace/rules/days";
+import { groupRows } from "@fieldpace/rules/rows";
+import { nearDayText } from "../../utils/dateText";
+
+const OVERDUE = "overdue";
+const UNDATED = "undated";
+const TITLES = { [OVERDUE]: "Overdue", [UNDATED]: "No date" };
+
+// Gives a task's section: a day, OVERDUE or UNDATED.
+function sectionFinder(filter, today) {
+  if (filter.order === "completed") return (task) => task.completedOn;
+
+  const startOfToday = localTimeOn(today);
+  return ({ dueAt }) => {
+    if (!dueAt) return UNDATED;
+    return filter.status === "open" && dueAt < startOfToday ? OVERDUE : localDayOf(dueAt);
+  };
+}
+
+function isTallyLine(line) {
+  return line.task.isTally;
+}
+
+function mergeTallies(lines, isPartial) {
+  const keyed = lines.map(({ task }) => ({ task, id: `${task.completedOn} ${task.ownerId} ${task.activityTypeId}` }));
+
+  return [...groupRows(keyed, "id")].map(([id, group]) => ({
+    kind: "tally",
+    id,
+    tally: group[0].task,
+    count: group.length,
+    isPartial
+  }));
+}
+
+// Turns sorted tasks into the lines of a list: each section's heading, one line for each person's tallies of a type,
+// and its tasks. When more pages are to come, the last section's tallies are only those counted so far.
+export function taskLines(tasks, { filter, today, hasMore }) {
+  const sectionOf = sectionFinder(filter, today);
+  const sections = groupRows(
+    tasks.map((task) => ({ kind: "task", id: task.id, task, section: sectionOf(task) })),
+    "section"
+  );
+
+  return [...sections].flatMap(([section, lines], index) => [
+    { kind: "heading", id: section, title: TITLES[section] ?? nearDayText(section, today) },
+    ...mergeTallies(lines.filter(isTallyLine), hasMore && index === sections.size - 1),
+    ...lines.filter((line) => !isTallyLine(line))
+  ]);
+}
