@@ -32,10 +32,12 @@ export async function up(knex) {
       "recordId" uuid not null,
       collection text not null,
       "userId" uuid not null references users,
+      "newOwnerId" uuid references users,
       seq bigint not null,
       primary key ("recordId", collection, "userId")
     );
     create index on removals ("userId", seq);
+    create index on removals ("userId", seq) include ("newOwnerId") where "newOwnerId" is not null;
   `);
 }
 

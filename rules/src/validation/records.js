@@ -30,10 +30,14 @@ export const syncQuery = z.object({
   limit: limitField(MAX_SYNC_ROWS).default(MAX_SYNC_ROWS)
 });
 
+const collectionField = z.enum(EDITABLE_COLLECTIONS, "Give tasks, goals, pipelineItems or production");
+
 export const activityLogQuery = pageQuery.extend({
   recordId: idField().optional(),
-  collection: z.enum(EDITABLE_COLLECTIONS, "Give tasks, goals, pipelineItems or production").optional()
+  collection: collectionField.optional()
 });
+
+export const deletedRecordsQuery = listQuery.extend({ collection: collectionField.optional() });
 
 // What comes with an edit besides its changes.
 export const editEnvelope = z.object({

@@ -66,6 +66,13 @@ const NEW_SEQS = [...HELD.map(newRows), NEW_REMOVALS]
 
 const REMOVABLE = HELD.filter(({ collection }) => OWNED_COLLECTIONS.includes(collection));
 
+// Whether a record has passed from someone whose records the user sees in full to someone whose they do not.
+const LOST_SIGHT = `exists (
+  select from removals
+  where "userId" = any(:actedForIds) and seq > :since and ${IN_PAGE}
+    and "newOwnerId" is not null and "newOwnerId" <> all(:actedForIds)
+)`;
+
 // A single statement reads every table, and the counter, in one snapshot.
 const PULL = `
   with next_page as (${NEW_SEQS} order by seq offset :limit limit 1),
@@ -74,7 +81,7 @@ const PULL = `
     from sync_counters left join next_page on true where ${IN_ORGANIZATION}
   ),
   removed as (select collection, "recordId" from page, ${NEW_REMOVALS} and ${IN_PAGE})
-  select last, more,
+  select last, more, ${LOST_SIGHT} as "lostSight",
     json_build_object(${HELD.map(changesEntry).join(", ")})::text as "changesJson",
     json_build_object(${REMOVABLE.map(removedEntry).join(", ")})::text as "removedJson"
   from page`;
@@ -84,8 +91,8 @@ export function findCounter(db, orgId) {
 }
 
 // Up to `limit` changes after `since`, as JSON text, and the `last` counter value that they cover.
-export async function readChanges(db, { orgId, userId, since, limit }) {
-  const { rows } = await db.raw(PULL, { orgId, userId, since, limit }).options({ name: "pull_changes" });
+export async function readChanges(db, { orgId, userId, actedForIds, since, limit }) {
+  const { rows } = await db.raw(PULL, { orgId, userId, actedForIds, since, limit }).options({ name: "pull_changes" });
   return rows[0];
 }
 

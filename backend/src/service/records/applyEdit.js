@@ -64,12 +64,13 @@ async function change(write, resource, action, before, changes) {
 // Creating a record that exists is an edit of it: two phones may both record the same win.
 export async function applyCreate(write, resource, id, changes) {
   const existing = await findRecord(write, resource, id);
-  if (existing) return change(write, resource, "edit", existing, changes);
+  const isIdTaken = existing && !(await resource.vacateId?.(write, existing));
+  if (isIdTaken) return change(write, resource, "edit", existing, changes);
 
   const record = newRecord(write, { ...resource.defaults, ownerId: write.user.id, ...changes, id });
   const after = await validateAndPrepare(write, resource, { before: null, after: record, changes });
   await insertRecords(write, resource.collection, "create", [after]);
-  await resource.afterSave(write, { before: null, after });
+  await resource.afterSave(write, { before: null, after, changes });
   return "created";
 }
 

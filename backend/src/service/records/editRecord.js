@@ -19,8 +19,10 @@ import { writeOnce } from "./writes.js";
  *                                        checks its owner and links, and gives the row to store
  *   afterSave(write, { before, after })  what follows in the same transaction, from a delete too
  *   present(context, user, row)          what the user may read of it
+ *   vacateId(write, row)                 optional: true if it moved this row aside for a new record with its id
  *
- * `before` is null for a new record. `changes` holds the fields of the edit that won.
+ * `before` is null for a new record. `changes` holds the fields of the edit that won; `afterSave` gets them only for
+ * a new record.
  *
  * An edit is { id, updatedAt, editKey, changes }, as the request gave them.
  */

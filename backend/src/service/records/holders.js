@@ -7,10 +7,16 @@ function holderOf(record) {
   return record.deletedAt ? null : record.ownerId;
 }
 
+// A deleted record that comes back under a new owner has left its former owner too.
+function moveOf({ before, after }) {
+  const newOwnerId = after.ownerId === before.ownerId ? null : after.ownerId;
+  return { id: after.id, from: newOwnerId ? before.ownerId : holderOf(before), to: holderOf(after), newOwnerId };
+}
+
 async function tellFormerHolders(write, collection, moves) {
   const removals = moves
     .filter((move) => move.from)
-    .map((move) => ({ userId: move.from, collection, recordId: move.id, seq: write.nextSeq() }));
+    .map(({ id, from, newOwnerId }) => ({ userId: from, collection, recordId: id, newOwnerId, seq: write.nextSeq() }));
   if (removals.length > 0) await upsertRemovals(write.trx, removals);
 }
 
@@ -26,9 +32,7 @@ async function moveStageHistory(write, prospectMoves) {
 
 // Takes records off the phones that may no longer keep them. A prospect's stage history goes where the prospect goes.
 export async function followHolders(write, collection, versions) {
-  const moves = versions
-    .map(({ before, after }) => ({ id: after.id, from: holderOf(before), to: holderOf(after) }))
-    .filter((move) => move.from !== move.to);
+  const moves = versions.map(moveOf).filter((move) => move.from !== move.to);
   if (moves.length === 0) return;
 
   await tellFormerHolders(write, collection, moves);

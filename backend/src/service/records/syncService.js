@@ -2,6 +2,7 @@ import { OWNED_COLLECTIONS, SHARED_COLLECTIONS } from "@fieldpace/rules/collecti
 import { syncQuery } from "@fieldpace/rules/validation/records";
 import { findCounter, readChanges, renewEpochs } from "../../repository/records/syncRepository.js";
 import { parseInput } from "../errors.js";
+import { idsActedFor } from "./scope.js";
 
 const CURSOR = /^(?<epoch>.+)\.(?<seq>\d+)$/;
 
@@ -12,7 +13,8 @@ function emptyListsJson(collections) {
 const NO_CHANGES = {
   changesJson: emptyListsJson([...SHARED_COLLECTIONS, ...OWNED_COLLECTIONS]),
   removedJson: emptyListsJson(OWNED_COLLECTIONS),
-  more: false
+  more: false,
+  lostSight: false
 };
 
 // Null when this database never gave out the cursor, as after a backup is restored. The phone must then start over.
@@ -29,13 +31,14 @@ export async function pullChanges({ db }, user, query) {
   const counter = await findCounter(db, user.orgId);
   const since = seqOf(cursor, counter);
 
-  const { changesJson, removedJson, last, more } =
+  const reader = { orgId: user.orgId, userId: user.id, actedForIds: idsActedFor(user) };
+  const { changesJson, removedJson, last, more, lostSight } =
     since === counter.value
       ? { ...NO_CHANGES, last: since }
-      : await readChanges(db, { orgId: user.orgId, userId: user.id, since: since ?? 0, limit });
+      : await readChanges(db, { ...reader, since: since ?? 0, limit });
 
-  const position = `"cursor":"${counter.epoch}.${last}","more":${more},"reset":${since === null}`;
-  return `{"changes":${changesJson},"removed":${removedJson},${position}}`;
+  const flags = `"more":${more},"reset":${since === null},"lostSight":${lostSight}`;
+  return `{"changes":${changesJson},"removed":${removedJson},"cursor":"${counter.epoch}.${last}",${flags}}`;
 }
 
 // Makes every phone reload. Gives the number of organizations.

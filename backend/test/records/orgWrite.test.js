@@ -1,0 +1,32 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { writeInOrganization } from "../../src/repository/orgWrite.js";
+import { withFirm } from "../support/recordsApi.js";
+
+let agent, db;
+withFirm((firm, api) => {
+  agent = firm.agent;
+  db = api.db;
+});
+
+const takeSeq = () => writeInOrganization(db, agent.orgId, (trx, nextSeq) => nextSeq());
+
+test("reads are answered while more writers wait than the pool has connections", async () => {
+  const longWrite = writeInOrganization(db, agent.orgId, () => agent.get("/tasks"));
+  const waitingWrites = Array.from({ length: 20 }, takeSeq);
+
+  assert.equal((await longWrite).status, 200);
+  await Promise.all(waitingWrites);
+});
+
+test("a write that fails gives its turn and its counter values to the next", async () => {
+  const before = await takeSeq();
+  const failing = writeInOrganization(db, agent.orgId, (trx, nextSeq) => {
+    nextSeq();
+    throw new Error("Failed");
+  });
+  const next = takeSeq();
+
+  await assert.rejects(failing, /Failed/);
+  assert.equal(await next, before + 1);
+});
