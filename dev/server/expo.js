@@ -6,6 +6,10 @@ import path from "node:path";
 const { resolve } = createRequire(import.meta.url);
 const DEV_FOLDER = path.join(import.meta.dirname, "..");
 
+export const EXPO_CLI = resolve("expo/bin/cli");
+// Expo needs no account, and makes no calls to its own servers.
+export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
 // Expo serves public/ as it is, and the preview loads Skia's browser build from there.
 function publishCanvasKit() {
   const folder = path.dirname(resolve("canvaskit-wasm/bin/full/canvaskit.js"));
@@ -14,12 +18,12 @@ function publishCanvasKit() {
   }
 }
 
-// Runs Expo's command line on the dev entry, with no account and no calls to Expo's servers.
+// Runs Expo's command line on the dev entry.
 export function spawnExpo(args, env) {
   publishCanvasKit();
-  return spawn(process.execPath, [resolve("expo/bin/cli"), ...args], {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: DEV_FOLDER,
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env }
+    env: { ...process.env, ...EXPO_ENV, ...env }
   });
 }
