@@ -17,6 +17,9 @@ export const GOAL_FIELD_GROUPS = [
   ["startDate", "endDate"]
 ];
 
+// A change to any of these starts a repeating goal's series afresh, or stops it.
+export const GOAL_SCHEDULE_FIELDS = ["repeat", "startDate", "endDate"];
+
 export const goalFields = z.object({
   ownerId: idField("Choose an owner"),
   title: requiredText("Enter a title"),
@@ -51,12 +54,19 @@ export function goalSchema(currency) {
   return withSpanningRules(goalFields, currency);
 }
 
-// The editor's values: a new goal can have a list of owners, and a money target is text, typed in major units.
-export function goalFormSchema(metric, currency) {
+// The editor's values: a new goal has a list of owners, and a money target is text, typed in major units.
+export function goalFormSchema(currency) {
   const owners = z.array(idField()).min(1, "Choose at least one person").or(idField());
-  const typedAmount = typedAmountField(currency).refine((amount) => amount > 0, "Enter an amount above zero");
-  const target = metric === "productionAmount" ? typedAmount : goalFields.shape.target;
-  return withSpanningRules(goalFields.omit({ ownerId: true, status: true }).extend({ owners, target }), currency);
+  const shared = goalFields.omit({ ownerId: true, status: true }).extend({ owners });
+  const activityTypeId = z.unknown().transform(() => null);
+  const target = typedAmountField(currency).refine((amount) => amount > 0, "Enter an amount above zero");
+
+  const byMetric = z.discriminatedUnion("metric", [
+    shared.extend({ metric: z.literal("activityCount") }),
+    shared.extend({ metric: z.literal("productionCount"), activityTypeId }),
+    shared.extend({ metric: z.literal("productionAmount"), activityTypeId, target })
+  ]);
+  return withSpanningRules(byMetric, currency);
 }
 
 export const goalChanges = goalFields.partial();

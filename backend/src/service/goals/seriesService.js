@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { periodsToMake } from "@fieldpace/rules/goals/series";
-import { GOAL_DEFAULTS, GOAL_FIELD_GROUPS } from "@fieldpace/rules/validation/goal";
+import { GOAL_DEFAULTS, GOAL_FIELD_GROUPS, GOAL_SCHEDULE_FIELDS } from "@fieldpace/rules/validation/goal";
 import {
   changeSeries,
   deleteSeries,
@@ -21,7 +21,6 @@ import { refreshGoalStatuses } from "./goalStatusService.js";
 // What passes from one period to the next. A group passes whole, since a target means nothing without its metric.
 const INHERITED_GROUPS = [["createdBy"], ["ownerId"], ["title"], ["metric", "activityTypeId", "target"]];
 const INHERITED_FIELDS = INHERITED_GROUPS.flat();
-const SCHEDULE_FIELDS = ["repeat", "startDate", "endDate"];
 
 function valuesOf(record, fields) {
   return Object.fromEntries(fields.map((field) => [field, record[field]]));
@@ -45,7 +44,7 @@ async function makeDuePeriods(write) {
 }
 
 async function startSeries(write, goal) {
-  const fields = valuesOf(goal, ["orgId", ...INHERITED_FIELDS, ...SCHEDULE_FIELDS]);
+  const fields = valuesOf(goal, ["orgId", ...INHERITED_FIELDS, ...GOAL_SCHEDULE_FIELDS]);
   await insertSeries(write.trx, { ...fields, id: goal.seriesId });
   await makeDuePeriods(write);
 }
@@ -86,7 +85,7 @@ export async function followEditInSeries(write, version) {
 
   const today = await findOwnersDay(write.trx, before.ownerId, write.now);
   const following = await findFollowingPeriods(write.trx, before, today);
-  if (SCHEDULE_FIELDS.some((field) => hasChanged(version, field))) {
+  if (GOAL_SCHEDULE_FIELDS.some((field) => hasChanged(version, field))) {
     await stopSeries(write, before.seriesId, following);
     if (after.repeat) await startSeries(write, after);
   } else if (!after.isException) {

@@ -1,0 +1,59 @@
+import { useWatch } from "react-hook-form";
+import { useSelector } from "react-redux";
+import { selectActivityTypes } from "../../../store/records/organizationSelectors";
+import ChipsField from "../../forms/ChipsField";
+import MoneyField from "../../forms/MoneyField";
+import WholeNumberField from "../../forms/WholeNumberField";
+import { suggestedTitle } from "./suggestedTitle";
+
+const METRICS = [
+  { value: "activityCount", label: "Activity", hint: "Counts completed tasks and logged activity" },
+  { value: "productionAmount", label: "Production", hint: "Adds up the amounts of recorded sales" },
+  { value: "productionCount", label: "Sales", hint: "Counts recorded sales, whatever their amount" }
+];
+const ANY_TYPE = { value: null, label: "Any activity" };
+
+export default function MeasureFields({ form }) {
+  const activityTypes = useSelector(selectActivityTypes);
+  const [metric, activityTypeId] = useWatch({ control: form.control, name: ["metric", "activityTypeId"] });
+  const typeOptions = activityTypes
+    .filter((type) => !type.archived || type.id === activityTypeId)
+    .map((type) => ({ value: type.id, label: type.name }));
+  const isMoney = metric === "productionAmount";
+  const TargetField = isMoney ? MoneyField : WholeNumberField;
+
+  // The title follows the choices until someone types their own.
+  function suggestTitle() {
+    const isSuggestion = form.getValues("title") === suggestedTitle({ metric, activityTypeId }, activityTypes);
+    if (isSuggestion) form.change("title", suggestedTitle(form.getValues(), activityTypes));
+  }
+
+  function onMetric(chosen) {
+    const willBeMoney = chosen === "productionAmount";
+    if (willBeMoney !== isMoney) form.change("target", willBeMoney ? "" : null);
+    suggestTitle();
+  }
+
+  return (
+    <>
+      <ChipsField
+        form={form}
+        hint={METRICS.find((option) => option.value === metric).hint}
+        label="Measure"
+        name="metric"
+        onChange={onMetric}
+        options={METRICS}
+      />
+      {metric === "activityCount" && (
+        <ChipsField
+          form={form}
+          label="Activity type"
+          name="activityTypeId"
+          onChange={suggestTitle}
+          options={[...typeOptions, ANY_TYPE]}
+        />
+      )}
+      <TargetField form={form} label="Target" name="target" />
+    </>
+  );
+}

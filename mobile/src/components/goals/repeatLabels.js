@@ -1,0 +1,1 @@
+export const REPEAT_LABELS = { week: "Weekly", month: "Monthly", quarter: "Quarterly" };

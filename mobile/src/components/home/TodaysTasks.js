@@ -1,0 +1,61 @@
+import { numberText } from "@fieldpace/rules/money";
+import { groupRows } from "@fieldpace/rules/rows";
+import { useNavigation } from "@react-navigation/native";
+import SectionTitle from "../basics/SectionTitle";
+import EmptySection from "../goals/EmptySection";
+import MenuRow from "../rows/MenuRow";
+import RowGroup from "../rows/RowGroup";
+import TallyRow from "../tasks/TallyRow";
+import TaskRow from "../tasks/TaskRow";
+
+// A long backlog must not bury today's plan.
+const MOST_OVERDUE_ROWS = 3;
+const MOST_PLANNED_ROWS = 15;
+
+// One line for each type, by name, so that the lines keep their places as tallies are added.
+function tallyLines(tallies) {
+  const groups = [...groupRows(tallies, "activityTypeId").values()];
+  return groups.sort((first, second) => first[0].title.localeCompare(second[0].title));
+}
+
+// The lists come from useTodaysTasks.
+export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
+  const navigation = useNavigation();
+  const open = planned.items.filter((task) => task.status === "open");
+  const done = planned.items.filter((task) => task.status === "done");
+  const plan = [...open, ...done];
+
+  const rowsOf = (tasks) =>
+    tasks.map((task) => <TaskRow key={task.id} isReadOnly={isReadOnly} showsDay={false} task={task} />);
+
+  function restOf(list, hiddenCount, title) {
+    if (hiddenCount <= 0) return null;
+    return (
+      <MenuRow
+        onPress={() => navigation.navigate("TaskResults", { title, filter: list.filter, isReadOnly })}
+        title={`${numberText(hiddenCount)}${list.hasMore ? "+" : ""} more ${title.toLowerCase()}`}
+        tone="accent"
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle note={plan.length > 0 && `${done.length} of ${plan.length} done`} title="Today's tasks" />
+      {overdue.items.length + plan.length === 0 && (
+        <EmptySection list={planned} message="Nothing is planned for today." />
+      )}
+      <RowGroup>
+        {rowsOf(overdue.items.slice(0, MOST_OVERDUE_ROWS))}
+        {restOf(overdue, overdue.items.length - MOST_OVERDUE_ROWS, "Overdue")}
+        {rowsOf(plan.slice(0, MOST_PLANNED_ROWS))}
+        {restOf(planned, plan.length - MOST_PLANNED_ROWS, "Due today")}
+      </RowGroup>
+      <RowGroup>
+        {tallyLines(tallies.items).map((line) => (
+          <TallyRow key={line[0].activityTypeId} count={line.length} isPartial={tallies.hasMore} tally={line[0]} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
