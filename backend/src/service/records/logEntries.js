@@ -9,6 +9,8 @@ function changedValues(collection, before, after) {
     const startsEmpty = !before && (to === "" || to === false);
     if (from !== to && !startsEmpty) changes[field] = { from, to };
   }
+  // A goal's target cannot be read without its metric, which says whether it is money.
+  if (changes.target) changes.metric ??= { from: after.metric, to: after.metric };
   return changes;
 }
 
