@@ -14,6 +14,7 @@ export async function up(knex) {
       "stageId" uuid not null references stages,
       notes text not null default '',
       "searchText" text not null default '',
+      "hasOthersProduction" boolean not null default false,
       "importId" uuid,
       "createdAt" timestamptz not null,
       "updatedAt" timestamptz not null,

@@ -37,7 +37,7 @@ export const CONTENT_FIELDS = {
 export const RECORD_FIELDS = {
   tasks: [...BOOKKEEPING_FIELDS, ...CONTENT_FIELDS.tasks],
   goals: [...BOOKKEEPING_FIELDS, ...CONTENT_FIELDS.goals, "seriesId", "isException"],
-  pipelineItems: [...BOOKKEEPING_FIELDS, ...CONTENT_FIELDS.pipelineItems],
+  pipelineItems: [...BOOKKEEPING_FIELDS, ...CONTENT_FIELDS.pipelineItems, "hasOthersProduction"],
   production: [...BOOKKEEPING_FIELDS, ...CONTENT_FIELDS.production],
   stageChanges: ["id", "pipelineItemId", "fromStageId", "toStageId", "byUserId", "ownerId", "at"],
   notifications: ["id", "ownerId", "kind", "title", "body", "recordId", "createdAt", "readAt"]

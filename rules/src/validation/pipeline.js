@@ -6,8 +6,10 @@ import {
   notesField,
   optionalEmailField,
   optionalText,
-  requiredText
+  requiredText,
+  typedAmountField
 } from "./fields.js";
+import { listQuery } from "./records.js";
 
 export const PROSPECT_DEFAULTS = { company: "", phone: "", email: "", productType: "", expectedValue: 0, notes: "" };
 
@@ -36,3 +38,28 @@ export function productionFields(currency) {
     date: dayField
   });
 }
+
+// The same rules for the phone's forms, where an amount is typed as text.
+
+export function prospectForm(currency) {
+  return prospectFields(currency).extend({ expectedValue: typedAmountField(currency, { whenEmpty: 0 }) });
+}
+
+export function productionForm(currency) {
+  return productionFields(currency).extend({ amount: typedAmountField(currency) });
+}
+
+export const prospectListQuery = listQuery.extend({
+  stageId: idField().optional(),
+  search: optionalText().optional(),
+  attention: z.enum(["noNextStep", "quiet"], "Give noNextStep or quiet").optional()
+});
+
+export const stageChangeListQuery = listQuery.extend({ pipelineItemId: idField().optional() });
+
+export const productionListQuery = listQuery.extend({
+  pipelineItemId: idField().optional(),
+  from: dayField.optional(),
+  to: dayField.optional(),
+  productType: optionalText().optional()
+});

@@ -1,0 +1,38 @@
+import { searchTerms } from "@fieldpace/rules/search";
+import { productionListQuery, prospectListQuery, stageChangeListQuery } from "@fieldpace/rules/validation/pipeline";
+import { listedProspectDto, listedSaleDto } from "../../dto/pipelineDto.js";
+import { recordDto } from "../../dto/recordFields.js";
+import { findStages } from "../../repository/organization/listRepository.js";
+import { findSalesTotal, readSales } from "../../repository/pipeline/productionRepository.js";
+import { findStageTotals, readProspects } from "../../repository/pipeline/prospectListRepository.js";
+import { readStageChanges } from "../../repository/pipeline/stageChangeRepository.js";
+import { parseInput } from "../errors.js";
+import { presentPage } from "../records/pages.js";
+import { idsActedFor, ownerIdsFor } from "../records/scope.js";
+
+// Totals cover the whole filter, so only the first page carries them.
+
+async function readFilter(db, user, schema, query) {
+  const filter = parseInput(schema, query);
+  return { ...filter, ownerIds: await ownerIdsFor(db, user, filter) };
+}
+
+export async function listProspects({ db, now }, user, query) {
+  const { search, ...rest } = await readFilter(db, user, prospectListQuery, query);
+  const terms = search ? searchTerms(search, await findStages(db, user.orgId)) : null;
+  const filter = { ...rest, terms, now: now() };
+
+  const page = presentPage(await readProspects(db, filter), listedProspectDto);
+  return filter.after ? page : { ...page, stages: await findStageTotals(db, filter) };
+}
+
+export async function listStageChanges({ db }, user, query) {
+  const filter = await readFilter(db, user, stageChangeListQuery, query);
+  return presentPage(await readStageChanges(db, filter), (row) => recordDto("stageChanges", row));
+}
+
+export async function listSales({ db }, user, query) {
+  const filter = await readFilter(db, user, productionListQuery, query);
+  const page = presentPage(await readSales(db, filter, idsActedFor(user)), listedSaleDto);
+  return filter.after ? page : { ...page, ...(await findSalesTotal(db, filter)) };
+}
