@@ -16,7 +16,7 @@ const REVIEWED_PERSON_SQL = `
 // A commitment is a task given to its owner by someone who oversees them.
 const COMMITMENTS_SQL = `
   select
-    tasks.id, title, status, "dueAt", "completedOn",
+    tasks.id, "ownerId", title, status, "dueAt", "completedOn",
     ("dueAt" at time zone owner."timeZone")::date as "dueOn",
     (tasks."createdAt" at time zone owner."timeZone")::date as "agreedOn"
   from tasks

@@ -1,0 +1,18 @@
+function afterTaps(name, as, taps, settings) {
+  async function show(app) {
+    for (const control of ["Team", ...taps]) await app.tap(control);
+  }
+  return { name, as, show, ...settings };
+}
+
+export default [
+  afterTaps("overview", "manager", []),
+  afterTaps("whole-firm", "admin", [], { height: 1700 }),
+  afterTaps("empty", "newcomer", []),
+  afterTaps("agent-home", "manager", ["Priya Raman"]),
+  afterTaps("agent-tasks", "manager", ["Priya Raman", "Tasks"]),
+  afterTaps("agent-reports", "manager", ["Priya Raman", "Reports"]),
+  afterTaps("one-on-one", "manager", ["One-on-ones"]),
+  afterTaps("one-on-one-whole", "manager", ["Priya Raman", "One-on-one"], { height: 1500 }),
+  afterTaps("new-commitment", "manager", ["One-on-ones", "Add a commitment"])
+];

@@ -1,0 +1,33 @@
+import { briefMoneyText } from "@fieldpace/rules/money";
+import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+import { selectCurrency, selectStagesById } from "../../store/records/organizationSelectors";
+import Badge from "../basics/Badge";
+import FirstFew from "../reports/FirstFew";
+import MenuRow from "../rows/MenuRow";
+import RowGroup from "../rows/RowGroup";
+
+export default function QuietProspects({ prospects }) {
+  const navigation = useNavigation();
+  const currency = useSelector(selectCurrency);
+  const stagesById = useSelector(selectStagesById);
+
+  const rowOf = ({ id, prospectName, stageId, expectedValue, quietDays }) => (
+    <MenuRow
+      key={id}
+      detail={[stagesById[stageId]?.name, expectedValue && briefMoneyText(expectedValue, currency)]
+        .filter(Boolean)
+        .join(" · ")}
+      isAction
+      onPress={() => navigation.navigate("ProspectDetail", { id, isReadOnly: true })}
+      title={prospectName}
+      trailing={<Badge label={`Quiet for ${quietDays} days`} tone="danger" />}
+    />
+  );
+
+  return (
+    <FirstFew count={3} items={prospects} noun="quiet prospects">
+      {(shown) => <RowGroup>{shown.map(rowOf)}</RowGroup>}
+    </FirstFew>
+  );
+}

@@ -1,0 +1,56 @@
+import { splitCommitments } from "@fieldpace/rules/reports/commitments";
+import { useState } from "react";
+import { Text } from "react-native";
+import { useSelector } from "react-redux";
+import { textStyles } from "../../constants/theme";
+import { useSharing } from "../../hooks/useSharing";
+import { selectSheetWithEdits } from "../../store/reports/oneOnOneSelectors";
+import { shareOneOnOnePdf } from "../../store/reports/pdfThunks";
+import { countText } from "../../utils/countText";
+import { keptText } from "../../utils/reportText";
+import Button from "../basics/Button";
+import Card from "../basics/Card";
+import SectionTitle from "../basics/SectionTitle";
+import HeaderAction from "../layout/HeaderAction";
+import CommitmentDialog from "./CommitmentDialog";
+import CommitmentList from "./CommitmentList";
+import QuietProspects from "./QuietProspects";
+import WeekResults from "./WeekResults";
+
+function Nothing({ children }) {
+  return (
+    <Card>
+      <Text style={textStyles.secondary}>{children}</Text>
+    </Card>
+  );
+}
+
+export default function SheetBody({ agent, answer: { data, revision, fetchedAt } }) {
+  const sheet = useSelector((state) => selectSheetWithEdits(state, data, revision));
+  const { isSharing, share } = useSharing();
+  const [isAdding, setIsAdding] = useState(false);
+  const { reviewed, ahead } = splitCommitments(sheet.commitments, sheet.to);
+  const quietCount = sheet.quietProspects.length;
+
+  return (
+    <>
+      <HeaderAction isBusy={isSharing} label="PDF" onPress={() => share(shareOneOnOnePdf({ sheet, fetchedAt }))} />
+
+      <SectionTitle note={reviewed.length > 0 && keptText(reviewed)} title="Agreed last time" />
+      <CommitmentList commitments={reviewed} today={sheet.today} />
+      {reviewed.length === 0 && <Nothing>No commitment was due last week</Nothing>}
+
+      <SectionTitle title="Against goals" />
+      <WeekResults sheet={sheet} />
+
+      <SectionTitle note={quietCount > 0 && countText(quietCount, "prospect")} title="Gone quiet" />
+      <QuietProspects prospects={sheet.quietProspects} />
+      {quietCount === 0 && <Nothing>No prospect has gone quiet</Nothing>}
+
+      {ahead.length > 0 && <SectionTitle title="Agreed for next time" />}
+      <CommitmentList commitments={ahead} today={sheet.today} />
+      <Button label="Add a commitment" onPress={() => setIsAdding(true)} />
+      {isAdding && <CommitmentDialog agent={agent} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

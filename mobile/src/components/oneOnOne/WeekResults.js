@@ -1,0 +1,44 @@
+import { briefMoneyText } from "@fieldpace/rules/money";
+import { Text } from "react-native";
+import { useSelector } from "react-redux";
+import { textStyles } from "../../constants/theme";
+import { selectCurrency } from "../../store/records/organizationSelectors";
+import { countText } from "../../utils/countText";
+import { callCountsText, NO_FIGURE } from "../../utils/reportText";
+import Card from "../basics/Card";
+import FigureTile from "../basics/FigureTile";
+import Columns from "../layout/Columns";
+import GoalResults from "../reports/GoalResults";
+
+// One week's ratio is noisy, so only a wide gap from the team's is marked.
+const WIDE_GAP = 1.5;
+
+function ratioTone({ own, team }) {
+  if (!own || !team) return undefined;
+  if (own >= team * WIDE_GAP) return "danger";
+  return own * WIDE_GAP <= team ? "success" : undefined;
+}
+
+export default function WeekResults({ sheet: { goals, calls, callsPerMeeting, production } }) {
+  const currency = useSelector(selectCurrency);
+
+  return (
+    <Card>
+      <GoalResults goals={goals} isReadOnly />
+      <Columns minWidth={120}>
+        <FigureTile
+          label="Calls per meeting"
+          note={`team ${callsPerMeeting.team ?? NO_FIGURE}`}
+          tone={ratioTone(callsPerMeeting)}
+          value={callsPerMeeting.own ?? NO_FIGURE}
+        />
+        <FigureTile
+          label="Production"
+          note={countText(production.count, "sale")}
+          value={briefMoneyText(production.total, currency)}
+        />
+      </Columns>
+      <Text style={textStyles.meta}>{callCountsText(calls)}</Text>
+    </Card>
+  );
+}

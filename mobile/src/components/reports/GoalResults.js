@@ -1,0 +1,53 @@
+import { goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text, View } from "react-native";
+import { useSelector } from "react-redux";
+import { textStyles } from "../../constants/theme";
+import { selectToday } from "../../store/clock/clockSlice";
+import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
+import { dayRangeText } from "../../utils/dateText";
+import Badge from "../basics/Badge";
+import Touchable from "../basics/Touchable";
+import { STANDING_TONES } from "../goals/standingTones";
+import RowText from "../rows/RowText";
+import FirstFew from "./FirstFew";
+import PercentBar from "./PercentBar";
+
+function GoalResult({ goal, showsOwner, isReadOnly }) {
+  const navigation = useNavigation();
+  const today = useSelector(selectToday);
+  const currency = useSelector(selectCurrency);
+  const ownerName = useSelector((state) => showsOwner && selectUsersById(state)[goal.ownerId]?.name);
+  const tone = STANDING_TONES[goal.standing];
+  const details = [
+    ownerName,
+    goalScoreText(goal, goal.actual, currency),
+    dayRangeText(goal.startDate, goal.endDate, today)
+  ];
+
+  return (
+    <Touchable onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })} style={styles.result}>
+      <View style={styles.top}>
+        <RowText detail={details.filter(Boolean).join(" · ")} numberOfLines={2} title={goal.title} />
+        <Badge label={STANDING_LABELS[goal.standing]} tone={tone} />
+      </View>
+      <PercentBar elapsedPercent={goal.elapsedPercent} percent={goal.percent} tone={tone} />
+    </Touchable>
+  );
+}
+
+// The goals of a report or a one-on-one sheet, as rows inside a card.
+export default function GoalResults({ goals, ...settings }) {
+  if (goals.length === 0) return <Text style={textStyles.secondary}>No goals in this period</Text>;
+
+  return (
+    <FirstFew items={goals} noun="goals">
+      {(shown) => shown.map((goal) => <GoalResult key={goal.id} goal={goal} {...settings} />)}
+    </FirstFew>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { gap: 4, paddingVertical: 2 },
+  top: { flexDirection: "row", alignItems: "center", gap: 8 }
+});

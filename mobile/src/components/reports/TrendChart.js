@@ -1,0 +1,61 @@
+import { briefMoneyText } from "@fieldpace/rules/money";
+import dayjs from "dayjs";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+import { selectCurrency } from "../../store/records/organizationSelectors";
+import { countText } from "../../utils/countText";
+import { shortDayText } from "../../utils/dateText";
+import { periodText } from "../../utils/reportText";
+import DropdownChip from "../basics/DropdownChip";
+import LineChart from "../charts/LineChart";
+import { spreadPositions } from "../charts/chartAxes";
+import ReportCard from "./ReportCard";
+
+const MEASURES = [
+  { value: "activity", label: "Activities" },
+  { value: "production", label: "Production" }
+];
+const DAYS_IN_A_WEEK = 7;
+const MOST_DATE_LABELS = 4;
+
+function labelsOf({ unit, steps }) {
+  if (unit === "day" && steps.length <= DAYS_IN_A_WEEK) {
+    return steps.map(({ from }, position) => ({ position, text: dayjs(from).format("ddd") }));
+  }
+  const textOf = (day) => (unit === "month" ? dayjs(day).format("MMM ’YY") : shortDayText(day));
+  return spreadPositions(steps.length, MOST_DATE_LABELS).map((position) => ({
+    position,
+    text: textOf(steps[position].from)
+  }));
+}
+
+export default function TrendChart({ trend, today }) {
+  const currency = useSelector(selectCurrency);
+  const [chosenMeasure, setMeasure] = useState(null);
+  const measure = chosenMeasure ?? (trend.steps.some((step) => step.activity > 0) ? "activity" : "production");
+  const isMoney = measure === "production";
+
+  // Days still to come are left blank rather than drawn as a fall to zero.
+  const lastDrawn = trend.steps.findLastIndex((step) => step.from <= today || step[measure] > 0);
+  const best = trend.steps.reduce((leader, step) => (step[measure] > leader[measure] ? step : leader));
+  const bestText = isMoney
+    ? briefMoneyText(best.production, currency)
+    : countText(best.activity, "activity", "activities");
+  const caption = best[measure] > 0 ? `Best ${trend.unit}: ${periodText(best)}, ${bestText}` : "None in this period";
+
+  return (
+    <ReportCard
+      caption={caption}
+      corner={<DropdownChip onChange={setMeasure} options={MEASURES} title="Trend of" value={measure} />}
+      title="Trend"
+    >
+      <LineChart
+        currency={isMoney ? currency : undefined}
+        labels={labelsOf(trend)}
+        positionCount={trend.steps.length}
+        summary={`Chart of ${measure} by ${trend.unit}`}
+        values={trend.steps.slice(0, Math.max(1, lastDrawn + 1)).map((step) => step[measure])}
+      />
+    </ReportCard>
+  );
+}

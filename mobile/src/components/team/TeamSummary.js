@@ -1,0 +1,54 @@
+import { IDLE_AFTER_WORKDAYS } from "@fieldpace/rules/reports/attention";
+import { useNavigation } from "@react-navigation/native";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { Text } from "react-native";
+import { useSelector } from "react-redux";
+import { textStyles } from "../../constants/theme";
+import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
+import { countText } from "../../utils/countText";
+import Button from "../basics/Button";
+import SummaryCard from "../basics/SummaryCard";
+import EmptyState from "../feedback/EmptyState";
+import { sectionOf } from "./teamLines";
+
+function concernsText(agents) {
+  const idleCount = agents.filter((agent) => agent.isIdle).length;
+  const aimlessCount = agents.filter((agent) => agent.goalCount === 0).length;
+  const concerns = [
+    idleCount > 0 &&
+      `${countText(idleCount, "has", "have")} had no activity for ${IDLE_AFTER_WORKDAYS} workdays or more`,
+    aimlessCount > 0 && `${countText(aimlessCount, "has", "have")} no running goal`
+  ];
+  return concerns.filter(Boolean).join(" · ") || "Each bar is goal attainment; its tick is the time that has passed";
+}
+
+export default function TeamSummary({ name, agents }) {
+  const navigation = useNavigation();
+  const firstToReview = useSelector(selectAgentsToReview).find(({ id }) => agents.some(({ userId }) => userId === id));
+
+  if (agents.length === 0) {
+    return (
+      <EmptyState
+        actionLabel="Invite agents"
+        icon={UserPlus}
+        message="Share an invite code. Each agent who joins shows here, with their goals and last activity."
+        onAction={() => navigation.navigate("Invites")}
+        title="No agents yet"
+      />
+    );
+  }
+
+  const onPaceCount = agents.filter((agent) => sectionOf(agent) === "onPace").length;
+  const onReview = () => navigation.navigate("OneOnOne", { userId: firstToReview.id });
+
+  return (
+    <SummaryCard
+      corner={firstToReview && <Button icon={MessagesSquare} label="One-on-ones" onPress={onReview} variant="dark" />}
+      tag={name}
+    >
+      <Text style={textStyles.summaryTitle}>{`${onPaceCount} of ${countText(agents.length, "agent")} on pace`}</Text>
+      <Text style={textStyles.summaryMeta}>{concernsText(agents)}</Text>
+    </SummaryCard>
+  );
+}

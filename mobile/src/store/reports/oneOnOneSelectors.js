@@ -1,0 +1,27 @@
+import { localDayOf } from "@fieldpace/rules/days";
+import { groupRows } from "@fieldpace/rules/rows";
+import { createSelector } from "@reduxjs/toolkit";
+import { selectOverseenUsers } from "../records/organizationSelectors";
+import { listWithEdits, selectEditsSince } from "../server/answerSelectors";
+import { selectMyId } from "../session/sessionSlice";
+
+// Team by team and by name, an order that does not change while a manager works through it.
+export const selectAgentsToReview = createSelector([selectOverseenUsers], (users) => {
+  const agents = users.filter((user) => user.active && user.role === "agent");
+  return [...groupRows(agents, "teamId").values()].flat();
+});
+
+function asCommitment(task) {
+  return { dueOn: task.dueAt && localDayOf(task.dueAt), agreedOn: localDayOf(task.createdAt), ...task };
+}
+
+// The server's sheet with this phone's edits laid over it, so that a new commitment shows at once, offline too.
+export const selectSheetWithEdits = createSelector(
+  [(state, sheet) => sheet, (state, sheet, revision) => selectEditsSince(state, "tasks", revision), selectMyId],
+  (sheet, edits, myId) => {
+    const isCommitment = (task) => task.createdBy === myId || sheet.commitments.some(({ id }) => id === task.id);
+    const tasks = listWithEdits(sheet.commitments, edits, "tasks", { ownerId: sheet.userId });
+    const commitments = tasks.filter((task) => isCommitment(task) && task.status !== "cancelled" && !task.isTally);
+    return { ...sheet, commitments: commitments.map(asCommitment) };
+  }
+);
