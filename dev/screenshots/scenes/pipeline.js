@@ -1,0 +1,88 @@
+const LONG_NAME =
+  "The Right Honourable Wilhelmina Featherstonehaugh-Cholmondeley and the Trustees of the Family Settlement";
+
+function tapping(...names) {
+  return async (app) => {
+    for (const name of ["Pipeline", ...names]) await app.tap(name);
+  };
+}
+
+async function search(app, text, name = text) {
+  await app.tap("Pipeline");
+  await app.type("Search", text);
+  await app.page.waitForTimeout(500);
+  await app.see(name);
+}
+
+function onProspect(prospectName, ...names) {
+  return async (app) => {
+    await search(app, prospectName);
+    for (const name of [prospectName, ...names]) await app.tap(name);
+  };
+}
+
+async function findLongProspect(app) {
+  const [stage] = (await app.api("GET", "/stages")).items;
+  await app.api("POST", "/pipeline-items", {
+    prospectName: LONG_NAME,
+    company: "Featherstonehaugh, Cholmondeley & Marjoribanks Holdings",
+    phone: "+44 (0)20 7946 0018 ext. 214",
+    email: "wilhelmina.featherstonehaugh@marjoribanks-holdings.example",
+    productType: "Survivorship universal life",
+    expectedValue: 100_000_000_000,
+    stageId: stage.id
+  });
+  await app.sync();
+  await search(app, "wilhelmina", LONG_NAME);
+}
+
+export default [
+  { name: "list", as: "agent", show: tapping() },
+  { name: "empty", as: "newcomer", show: tapping() },
+  { name: "no-matches", as: "agent", show: (app) => search(app, "zebra", "No matches") },
+  { name: "status-filter", as: "agent", show: tapping("Show: Any status") },
+  { name: "team", as: "manager", show: tapping("Owner: Mine", "My team") },
+  { name: "detail", as: "agent", height: 1400, show: onProspect("Harbor Dental") },
+  { name: "detail-won", as: "agent", show: onProspect("June Keller") },
+  { name: "move", as: "agent", show: onProspect("Harbor Dental", "Stage: Proposal") },
+  { name: "editor", as: "agent", height: 1100, show: onProspect("Harbor Dental", "Edit") },
+  {
+    name: "editor-problems",
+    as: "agent",
+    async show(app) {
+      const [harbor] = (await app.api("GET", "/pipeline-items?search=Harbor%20Dental")).items;
+      await tapping("Add", "New prospect")(app);
+      await app.type("Phone", harbor.phone);
+      await app.type("Email", "desk@");
+      await app.tap("Save prospect");
+    }
+  },
+  { name: "production", as: "agent", show: tapping("Production") },
+  { name: "production-empty", as: "newcomer", show: tapping("Production") },
+  { name: "production-editor", as: "agent", show: tapping("Add", "Record production") },
+  { name: "call-outcome", as: "agent", show: onProspect("Nora Ellison", "Call") },
+  ...Object.entries({
+    win: ["Harbor Dental", "Stage: Proposal", "Won"],
+    "leaving-won": ["June Keller", "Stage: Won", "Proposal"],
+    "call-logged": ["Nora Ellison", "Call", "Left a message"],
+    "follow-up": ["Nora Ellison", "Call", "No answer", "Follow up"],
+    booking: ["Nora Ellison", "Call", "Booked a meeting"]
+  }).map(([name, taps]) => ({
+    name,
+    as: "agent",
+    // Offline, so that these edits do not reach the firm that the other scenes show.
+    async show(app) {
+      await app.goOffline();
+      await onProspect(...taps)(app);
+    }
+  })),
+  { name: "long-row", as: "newcomer", show: findLongProspect },
+  {
+    name: "long-detail",
+    as: "newcomer",
+    async show(app) {
+      await findLongProspect(app);
+      await app.tap(LONG_NAME);
+    }
+  }
+];

@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { useDevice } from "../../hooks/useDevice";
+import { logCall, selectCallToLog, setCallToLog, undoLoggedCall } from "../../store/pipeline/callThunks";
+import Button from "../basics/Button";
+import BookingDialog from "../calls/BookingDialog";
+import FollowUpDialog from "../calls/FollowUpDialog";
+import { OUTCOMES } from "../calls/outcomes";
+import Dialog from "../dialogs/Dialog";
+import { showToast } from "../feedback/toasts";
+
+// The question goes up as soon as the dialler opens, and so is waiting on return. It does not listen for the return
+// itself, which never comes when the call runs beside the app, in a split screen or a small banner.
+export default function CallOutcomePrompt() {
+  const dispatch = useDispatch();
+  const { haptics } = useDevice();
+  const call = useSelector(selectCallToLog);
+  const [prospectToBook, setProspectToBook] = useState(null);
+  const [prospectToFollow, setProspectToFollow] = useState(null);
+
+  async function onAnswer(outcome) {
+    const logged = await dispatch(logCall(outcome));
+    if (!logged) return;
+
+    haptics.tick();
+    if (outcome === "booked") return setProspectToBook(call.prospect);
+    showToast("Call logged", {
+      actionLabel: "Follow up",
+      onAction: () => setProspectToFollow(call.prospect),
+      onUndo: () => dispatch(undoLoggedCall(logged))
+    });
+  }
+
+  // A touch outside may be no more than the phone leaving the ear.
+  function onDismiss() {
+    dispatch(setCallToLog(null));
+    showToast("Call not logged", { actionLabel: "Log it", onAction: () => dispatch(setCallToLog(call)) });
+  }
+
+  return (
+    <>
+      {call && (
+        <Dialog message={call.prospect.prospectName} onClose={onDismiss} title="How did the call go?">
+          {Object.entries(OUTCOMES).map(([outcome, { label, icon }]) => (
+            <Button key={outcome} icon={icon} label={label} onPress={() => onAnswer(outcome)} variant="option" />
+          ))}
+          <Button label="I didn't call" onPress={() => dispatch(setCallToLog(null))} variant="quiet" />
+        </Dialog>
+      )}
+      {prospectToBook && <BookingDialog onClose={() => setProspectToBook(null)} prospect={prospectToBook} />}
+      {prospectToFollow && <FollowUpDialog onClose={() => setProspectToFollow(null)} prospect={prospectToFollow} />}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { amountText, moneyText } from "@fieldpace/rules/money";
+import { isWinProduction } from "@fieldpace/rules/pipeline/win";
+import { PRODUCTION_DEFAULTS, productionForm } from "@fieldpace/rules/validation/pipeline";
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch, useSelector } from "react-redux";
+import { useEditor } from "../../hooks/useEditor";
+import { useRecord } from "../../hooks/useRecord";
+import { selectToday } from "../../store/clock/clockSlice";
+import { addRecord, editRecord } from "../../store/edits/editThunks";
+import { hasProduction } from "../../store/pipeline/prospectSelectors";
+import { recordWin } from "../../store/pipeline/saleThunks";
+import { selectCurrency, selectStagesById, selectViewer } from "../../store/records/organizationSelectors";
+import { showToast } from "../feedback/toasts";
+import OwnerField from "../forms/OwnerField";
+import FormPage from "../layout/FormPage";
+import ProspectPickerRow from "../pipeline/ProspectPickerRow";
+import RecordActions from "../pipeline/RecordActions";
+import { useProspectRecords } from "../prospect/useProspectRecords";
+import RowGroup from "../rows/RowGroup";
+import ValueRow from "../rows/ValueRow";
+import { expectedSale } from "./expectedSale";
+import SaleFields from "./SaleFields";
+import { useSaleRemoval } from "./useSaleRemoval";
+
+// True when the prospect is won and is known to have no sale. Its first sale is then its win, however it is entered.
+function useAwaitsWin(prospect) {
+  const isWon = useSelector(selectStagesById)[prospect?.stageId]?.kind === "won";
+  const sales = useProspectRecords("production", isWon ? prospect : null);
+  return isWon && !sales.isLoading && !sales.error && !hasProduction(prospect, sales.items);
+}
+
+// Edits `sale`, or without one records a sale that starts from `defaults`.
+export default function ProductionForm({ sale, defaults }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const viewer = useSelector(selectViewer);
+  const currency = useSelector(selectCurrency);
+  const today = useSelector(selectToday);
+  const removeSales = useSaleRemoval();
+
+  const blank = {
+    ...PRODUCTION_DEFAULTS,
+    date: today,
+    ...defaults,
+    ownerId: defaults?.ownerId ?? viewer.id,
+    amount: ""
+  };
+  const form = useEditor({
+    schema: productionForm(currency),
+    defaultValues: sale ? { ...sale, amount: amountText(sale.amount, currency) } : blank,
+    onSave: (values) => dispatch(saveSale(values)),
+    onSaved({ amount }) {
+      navigation.goBack();
+      showToast(sale ? "Sale saved" : `Sale of ${moneyText(amount, currency)} recorded`);
+    }
+  });
+  const [ownerId, pipelineItemId] = form.watch(["ownerId", "pipelineItemId"]);
+  const { record: prospect } = useRecord("pipelineItems", pipelineItemId);
+  const awaitsWin = useAwaitsWin(prospect);
+  const isLinkFixed = Boolean(sale) && isWinProduction(sale);
+
+  function saveSale(values) {
+    if (sale) return editRecord("production", sale, values);
+    return awaitsWin ? recordWin(prospect, values) : addRecord("production", values);
+  }
+
+  // A new sale is linked only to a prospect of its owner's.
+  function onChangeOwner(newOwnerId) {
+    if (!sale && newOwnerId !== ownerId) form.change("pipelineItemId", null);
+  }
+
+  function fillBlanksFrom(chosen) {
+    if (!chosen) return;
+    for (const [name, value] of Object.entries(expectedSale(chosen, currency))) {
+      if (form.getValues(name) === "") form.change(name, value);
+    }
+  }
+
+  function onDelete() {
+    // Nothing is left to ask about discarding.
+    form.reset(form.getValues());
+    return removeSales([sale]);
+  }
+
+  return (
+    <FormPage form={form} saveLabel="Save sale">
+      <SaleFields autoFocus={!sale} form={form} />
+      <RowGroup>
+        <OwnerField form={form} onChange={onChangeOwner} />
+        {isLinkFixed && prospect && <ValueRow label="Prospect" value={prospect.prospectName} />}
+        {!isLinkFixed && <ProspectPickerRow form={form} onChoose={fillBlanksFrom} ownerId={ownerId} />}
+      </RowGroup>
+      {sale && <RecordActions collection="production" id={sale.id} noun="sale" onDelete={onDelete} />}
+    </FormPage>
+  );
+}

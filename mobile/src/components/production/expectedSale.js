@@ -1,0 +1,6 @@
+import { amountText } from "@fieldpace/rules/money";
+
+// What a sale's form starts from, for a prospect. An expected value of nothing leaves the amount to be typed.
+export function expectedSale({ expectedValue, productType }, currency) {
+  return { amount: expectedValue ? amountText(expectedValue, currency) : "", productType };
+}

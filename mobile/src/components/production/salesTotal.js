@@ -1,0 +1,3 @@
+export function salesTotal(sales) {
+  return { total: sales.reduce((sum, sale) => sum + sale.amount, 0), count: sales.length };
+}

@@ -1,0 +1,76 @@
+import { moneyText } from "@fieldpace/rules/money";
+import Banknote from "lucide-react-native/icons/banknote";
+import { useMemo } from "react";
+import { Text } from "react-native";
+import { useSelector } from "react-redux";
+import SectionTitle from "../../components/basics/SectionTitle";
+import SummaryCard from "../../components/basics/SummaryCard";
+import EmptyState from "../../components/feedback/EmptyState";
+import HeaderAction from "../../components/layout/HeaderAction";
+import ListPage from "../../components/layout/ListPage";
+import { dotted } from "../../utils/dotted";
+import SaleRow from "../../components/production/SaleRow";
+import { salesTotal } from "../../components/production/salesTotal";
+import { textStyles } from "../../constants/theme";
+import { useRecordList } from "../../hooks/useRecordList";
+import { selectToday } from "../../store/clock/clockSlice";
+import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
+import { countText } from "../../utils/countText";
+import { dayRangeText, monthText } from "../../utils/dateText";
+
+const monthOf = (sale) => sale?.date.slice(0, 7);
+const typeOfLine = (line) => (line.heading ? "heading" : "sale");
+
+function withMonthHeadings(sales) {
+  return sales.flatMap((sale, index) =>
+    monthOf(sale) === monthOf(sales[index - 1]) ? [sale] : [{ id: monthOf(sale), heading: monthText(sale.date) }, sale]
+  );
+}
+
+function TotalCard({ list, filter: { ownerId, from, to } }) {
+  const currency = useSelector(selectCurrency);
+  const today = useSelector(selectToday);
+  const owner = useSelector(selectUsersById)[ownerId];
+  const { total, count } = list.hasMore ? list.data : salesTotal(list.items);
+
+  return (
+    <SummaryCard tag={from && to ? dayRangeText(from, to, today) : "All time"}>
+      <Text style={textStyles.summaryTotal}>{moneyText(total, currency)}</Text>
+      <Text style={textStyles.summaryMeta}>{dotted(countText(count, "sale"), owner?.name)}</Text>
+    </SummaryCard>
+  );
+}
+
+export default function ProductionListScreen({ navigation, route }) {
+  const { filter, isReadOnly } = route.params;
+  const list = useRecordList("production", filter);
+  const lines = useMemo(() => withMonthHeadings(list.items), [list.items]);
+  const onAdd = () => navigation.navigate("ProductionEditor", { defaults: { ownerId: filter.ownerId } });
+
+  function renderLine({ item: line }) {
+    if (line.heading) return <SectionTitle title={line.heading} />;
+    return <SaleRow isReadOnly={isReadOnly} sale={line} showsOwner={!filter.ownerId} />;
+  }
+
+  return (
+    <>
+      {!isReadOnly && <HeaderAction label="Add" onPress={onAdd} />}
+      <ListPage
+        data={lines}
+        empty={
+          <EmptyState
+            actionLabel={isReadOnly ? null : "Record production"}
+            icon={Banknote}
+            message="Sales show here once they are recorded, with or without a prospect."
+            onAction={onAdd}
+            title={filter.from ? "No sales in this period" : "No sales yet"}
+          />
+        }
+        getItemType={typeOfLine}
+        header={lines.length > 0 && <TotalCard filter={filter} list={list} />}
+        list={list}
+        renderItem={renderLine}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { Text } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import Card from "../../components/basics/Card";
+import SectionTitle from "../../components/basics/SectionTitle";
+import RecordView from "../../components/feedback/RecordView";
+import SavedCopyNote from "../../components/feedback/SavedCopyNote";
+import { showUndoToast } from "../../components/feedback/toasts";
+import HeaderAction from "../../components/layout/HeaderAction";
+import ScrollPage from "../../components/layout/ScrollPage";
+import RecordActions from "../../components/pipeline/RecordActions";
+import ProspectHeadline from "../../components/prospect/ProspectHeadline";
+import ProspectSales from "../../components/prospect/ProspectSales";
+import ProspectTasks from "../../components/prospect/ProspectTasks";
+import StageCard from "../../components/prospect/StageCard";
+import StageHistory from "../../components/prospect/StageHistory";
+import { useProspectRecords, useStageHistory } from "../../components/prospect/useProspectRecords";
+import RowGroup from "../../components/rows/RowGroup";
+import ValueRow from "../../components/rows/ValueRow";
+import { textStyles } from "../../constants/theme";
+import { useRecord } from "../../hooks/useRecord";
+import { useRefresh } from "../../hooks/useRefresh";
+import { selectToday } from "../../store/clock/clockSlice";
+import { removeRecord, restoreRecord } from "../../store/edits/editThunks";
+import { prospectFacts, standingOf } from "../../store/pipeline/prospectSelectors";
+import { selectStagesById, selectUsersById } from "../../store/records/organizationSelectors";
+
+function AboutProspect({ prospect: { phone, email, notes, ownerId } }) {
+  const owner = useSelector(selectUsersById)[ownerId];
+
+  return (
+    <>
+      <RowGroup>
+        {phone ? <ValueRow label="Phone" value={phone} /> : null}
+        {email ? <ValueRow label="Email" value={email} /> : null}
+        <ValueRow label="Owner" value={owner?.name} />
+      </RowGroup>
+      {notes ? (
+        <Card title="Notes">
+          <Text selectable style={textStyles.body}>
+            {notes}
+          </Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+function ProspectDetail({ prospect, lookup, isReadOnly }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const today = useSelector(selectToday);
+  const stage = useSelector(selectStagesById)[prospect.stageId];
+  const tasks = useProspectRecords("tasks", prospect);
+  const sales = useProspectRecords("production", prospect);
+  const moves = useStageHistory(prospect);
+
+  const isKnown = [tasks, sales, moves].every((list) => !list.isLoading && (!list.error || list.fetchedAt));
+  const ownersTasks = tasks.items.filter((task) => task.ownerId === prospect.ownerId);
+  const facts = prospectFacts(prospect, { tasks: ownersTasks, moves: moves.items, sales: sales.items });
+
+  async function onDelete() {
+    const removed = await dispatch(removeRecord("pipelineItems", prospect));
+    if (removed) showUndoToast("Prospect deleted", () => dispatch(restoreRecord("pipelineItems", removed)));
+    return Boolean(removed);
+  }
+
+  return (
+    <ScrollPage {...useRefresh(lookup.refresh, tasks.refresh, sales.refresh, moves.refresh)}>
+      {!isReadOnly && (
+        <HeaderAction label="Edit" onPress={() => navigation.navigate("ProspectEditor", { id: prospect.id })} />
+      )}
+      <SavedCopyNote source={lookup} />
+      <ProspectHeadline
+        isReadOnly={isReadOnly}
+        prospect={prospect}
+        stage={stage}
+        standing={isKnown && standingOf(stage, facts, today)}
+      />
+      {stage && <StageCard isReadOnly={isReadOnly} prospect={prospect} sales={sales.items} stage={stage} />}
+      <ProspectSales isReadOnly={isReadOnly} isWon={stage?.kind === "won"} list={sales} prospect={prospect} />
+      <ProspectTasks isReadOnly={isReadOnly} list={tasks} prospect={prospect} />
+      <SectionTitle title="Details" />
+      <AboutProspect prospect={prospect} />
+      <StageHistory list={moves} />
+      <RecordActions
+        collection="pipelineItems"
+        id={prospect.id}
+        noun="prospect"
+        onDelete={isReadOnly ? null : onDelete}
+      />
+    </ScrollPage>
+  );
+}
+
+export default function ProspectDetailScreen({ route }) {
+  const { id, isReadOnly } = route.params;
+  const lookup = useRecord("pipelineItems", id);
+
+  return (
+    <RecordView lookup={lookup} noun="prospect">
+      {(prospect) => <ProspectDetail isReadOnly={isReadOnly} lookup={lookup} prospect={prospect} />}
+    </RecordView>
+  );
+}
