@@ -1,7 +1,7 @@
-import { moneyText } from "@fieldpace/rules/money";
 import { GOAL_DEFAULTS, GOAL_FIELD_GROUPS } from "@fieldpace/rules/validation/goal";
 import { PRODUCTION_DEFAULTS, PROSPECT_DEFAULTS } from "@fieldpace/rules/validation/pipeline";
 import { TASK_DEFAULTS, TASK_FIELD_GROUPS } from "@fieldpace/rules/validation/task";
+import { recordLabel } from "../../utils/recordLabel";
 import { readClock } from "../clock/clockSlice";
 import { selectCurrency } from "../records/organizationSelectors";
 import { selectRecord } from "../records/recordSelectors";
@@ -18,10 +18,6 @@ const DEFAULTS = {
 };
 const FIELD_GROUPS = { tasks: TASK_FIELD_GROUPS, goals: GOAL_FIELD_GROUPS, pipelineItems: [], production: [] };
 
-function labelOf(record, currency) {
-  return record.title ?? record.prospectName ?? `Sale of ${moneyText(record.amount, currency)}`;
-}
-
 // Never earlier than the version that was edited, or the edit would lose to it.
 function latestOf(...times) {
   return times.filter(Boolean).sort().at(-1);
@@ -30,7 +26,7 @@ function latestOf(...times) {
 function draftEdit(state, now, { collection, base, changes }) {
   const current = selectRecord(state, collection, base.id);
   const updatedAt = latestOf(now, base.updatedAt, current?.updatedAt);
-  return { id: base.id, updatedAt, label: labelOf({ ...base, ...changes }, selectCurrency(state)) };
+  return { id: base.id, updatedAt, label: recordLabel({ ...base, ...changes }, selectCurrency(state)) };
 }
 
 // Each request is { action, collection, base, changes }.
