@@ -21,6 +21,7 @@ export default {
   keyValue: AsyncStorage,
 
   newId: () => randomId(),
+  backButton: { subscribe: () => () => {} },
   haptics: { async tick() {}, async success() {} },
   backgroundSync,
   calendar,

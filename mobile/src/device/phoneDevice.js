@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import backButton from "./backButton";
 import backgroundSync from "./backgroundSync";
 import calendar from "./calendar";
 import { now, timeZone } from "./clock";
@@ -23,6 +24,7 @@ export default {
   secrets,
   network,
   lifecycle,
+  backButton,
   links,
   haptics,
   DateTimePicker,

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import backButton from "../../src/device/backButton";
 import DateTimePicker from "../../src/device/picker/DateTimePicker";
 import fakeBackgroundSync from "../fakes/backgroundSync";
 import fakeCalendar from "../fakes/calendar";
@@ -30,6 +31,7 @@ export function testDevice(overrides) {
     lifecycle: fakeLifecycle(),
     links: fakeLinks(),
     haptics: fakeHaptics(),
+    backButton,
     DateTimePicker,
     calendar: fakeCalendar(),
     notifications: fakeNotifications(),
