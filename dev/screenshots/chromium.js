@@ -16,7 +16,13 @@ export function launchChromium() {
     executablePath,
     // Closing the browser on Ctrl-C is left to the caller, who also has a database to drop.
     handleSIGINT: false,
-    // The preview needs nothing beyond this computer.
-    args: ["--disable-quic", "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1"]
+    args: [
+      // Without a graphics card, compositing in software is far quicker than emulating one.
+      "--disable-gpu-compositing",
+      "--system-font-family=Roboto",
+      // The preview needs nothing beyond this computer.
+      "--disable-quic",
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1"
+    ]
   });
 }

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-const LOAD_TIMEOUT_MS = 180_000;
-const STEP_TIMEOUT_MS = 20_000;
+const LOAD_TIMEOUT_MS = 90_000;
+const STEP_TIMEOUT_MS = 30_000;
 // Longer than the search box's wait and the screens' animations.
 const QUIET_MS = 450;
 const LONG_PRESS_MS = 800;
@@ -13,6 +13,10 @@ const CONTROL = ":is(button, a, input, [tabindex])";
 function shapeOf(width) {
   if (width < 360) return { height: Math.round((width * 16) / 9), insets: { top: 20, bottom: 0 } };
   return { height: Math.round((width * 844) / 390), insets: { top: 47, bottom: 34 } };
+}
+
+function centre(element) {
+  element.scrollIntoView({ block: "center" });
 }
 
 function collectConsoleErrors(page) {
@@ -44,19 +48,14 @@ function watchCalls(page, apiPort) {
 }
 
 // A browser tab the size of a phone, and what a scene can do in it.
-export async function openPhonePage(browser, { apiPort, timeZone, width = 390, height }) {
-  const shape = shapeOf(width);
-  const page = await browser.newPage({
-    viewport: { width, height: height ?? shape.height },
-    deviceScaleFactor: 2,
-    locale: "en-US",
-    timezoneId: timeZone
-  });
+export async function openPhonePage(browser, { apiPort, timeZone, ...size }) {
+  const page = await browser.newPage({ deviceScaleFactor: 2, locale: "en-US", timezoneId: timeZone });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: shape.insets });
+  let scrolledTo = null;
 
   const settle = watchCalls(page, apiPort);
+  const isCallTo = (path) => (url) => url.port === String(apiPort) && url.pathname.startsWith(path);
   const onTop = (locator) => locator.and(page.locator(NOT_COVERED)).filter({ visible: true });
   const named = (name) => onTop(page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true })));
   const control = (name, index = 0) =>
@@ -72,12 +71,19 @@ export async function openPhonePage(browser, { apiPort, timeZone, width = 390, h
     longPress: (name, { index } = {}) => control(name, index).click({ delay: LONG_PRESS_MS }),
     type: (label, text) => named(label).and(page.locator("input, textarea")).fill(text),
     see: (name) => named(name).first().waitFor(),
-    goOffline: () => page.context().setOffline(true),
 
-    scrollTo: (name) =>
-      named(name)
-        .first()
-        .evaluate((element) => element.scrollIntoView({ block: "center" })),
+    async scrollTo(name) {
+      scrolledTo = await named(name).first().elementHandle();
+      await scrolledTo.evaluate(centre);
+    },
+
+    async resize({ width = 390, height = shapeOf(width).height }) {
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: shapeOf(width).insets });
+      await page.setViewportSize({ width, height });
+      if (!scrolledTo) return;
+      await settle();
+      await scrolledTo.evaluate(centre);
+    },
 
     async open(previewUrl) {
       const [bundle] = await Promise.all([
@@ -85,7 +91,7 @@ export async function openPhonePage(browser, { apiPort, timeZone, width = 390, h
         page.goto(`${previewUrl}/?apiPort=${apiPort}`, { timeout: LOAD_TIMEOUT_MS })
       ]);
       if (!bundle.ok()) throw new Error(`The app does not bundle: ${await (await fetch(bundle.url())).text()}`);
-      await app.see("Sign in");
+      await named("Sign in").first().waitFor({ timeout: LOAD_TIMEOUT_MS });
     },
 
     async signIn({ email, password }) {
@@ -102,6 +108,15 @@ export async function openPhonePage(browser, { apiPort, timeZone, width = 390, h
       await settle();
     },
 
+    // Only the API is cut off. The preview still has to load images, which a phone has in its bundle.
+    async goOffline() {
+      await page.route(isCallTo("/"), (route) => route.abort());
+      await page.evaluate(() => {
+        Object.defineProperty(navigator, "onLine", { value: false });
+        window.dispatchEvent(new Event("offline"));
+      });
+    },
+
     failRequests(path) {
       const headers = {
         "Fieldpace-Time": new Date().toISOString(),
@@ -109,14 +124,12 @@ export async function openPhonePage(browser, { apiPort, timeZone, width = 390, h
         "Access-Control-Expose-Headers": "*"
       };
       const json = { code: "serverError", message: "Something went wrong on the server. Try again." };
-      return page.route(
-        (url) => url.port === String(apiPort) && url.pathname.startsWith(path),
-        (route) => route.fulfill({ status: 500, headers, json })
-      );
+      return page.route(isCallTo(path), (route) => route.fulfill({ status: 500, headers, json }));
     }
   };
 
   // A running Metro would otherwise reload the app in the middle of a scene, whenever someone saves a file.
   await page.routeWebSocket(/./, () => {});
+  await app.resize(size);
   return app;
 }

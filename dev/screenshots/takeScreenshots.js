@@ -26,13 +26,24 @@ async function loadScenes(wanted) {
   return scenes;
 }
 
-// A scene that fails still gets its picture, which shows how far it came.
-async function photograph(app, scene, file) {
+async function savePicture(app, scene) {
+  const file = path.join(OUTPUT_FOLDER, scene.subject, `${scene.name}-${app.page.viewportSize().width}.png`);
+  await app.page.screenshot({ path: file });
+  console.log(path.relative(".", file));
+}
+
+async function photograph(app, scene, otherWidths) {
   try {
     await scene.show?.(app);
     await app.settle();
   } finally {
-    await app.page.screenshot({ path: file });
+    // A scene that fails still gets its picture, which shows how far it came.
+    await savePicture(app, scene);
+  }
+  for (const width of otherWidths) {
+    await app.resize({ width, height: scene.height });
+    await app.settle();
+    await savePicture(app, scene);
   }
   if (app.consoleErrors.length > 0) throw new Error("The console has errors:");
 }
@@ -49,15 +60,11 @@ await runCommand(async () => {
 
   await withStage({ previewUrl: values.preview }, async (withApp) => {
     for (const scene of scenes) {
-      for (const width of widths) {
-        const file = path.join(OUTPUT_FOLDER, scene.subject, `${scene.name}-${width}.png`);
-        try {
-          await withApp({ ...scene, width }, (app) => photograph(app, scene, file));
-          console.log(path.relative(".", file));
-        } catch (error) {
-          console.error(`FAILED ${path.relative(".", file)}\n${error.message}\n`);
-          process.exitCode = 1;
-        }
+      try {
+        await withApp({ ...scene, width: widths[0] }, (app) => photograph(app, scene, widths.slice(1)));
+      } catch (error) {
+        console.error(`FAILED ${scene.subject}/${scene.name}\n${error.message}\n`);
+        process.exitCode = 1;
       }
     }
   });
