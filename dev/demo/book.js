@@ -1,24 +1,15 @@
 import { winProductionId } from "@fieldpace/rules/pipeline/win";
 import { prospectSearchText } from "@fieldpace/rules/search";
 import { TASK_DEFAULTS } from "@fieldpace/rules/validation/task";
+import { openDiary } from "./diary.js";
 
-// One agent's records, and the ways to add to them as the app would. A moment is { day, at }.
+// One agent's records, and the ways to add to them as the app would.
 export function openBook({ random, timeline, organization, types, stages }, { user, manager, strength }) {
   const rows = { goals: [], series: [], prospects: [], moves: [], sales: [], tasks: [] };
-  const daysAtWork = timeline.workdays.filter(() => random.chance(0.8 + 0.15 * strength));
   const ownership = { orgId: organization.id, ownerId: user.id };
 
   function record(at, fields) {
     return { id: random.id(), ...ownership, createdBy: user.id, createdAt: at, updatedAt: at, ...fields };
-  }
-
-  function momentOn(day, hour = random.between(18, 33) / 2) {
-    return { day, at: timeline.timeOn(day, hour) };
-  }
-
-  function pastMoment() {
-    const moment = momentOn(random.pick(daysAtWork), random.between(8 * 60, 17 * 60) / 60);
-    return moment.at < timeline.now ? moment : pastMoment();
   }
 
   function addTask({ kind, created, due, done, ...fields }) {
@@ -60,8 +51,7 @@ export function openBook({ random, timeline, organization, types, stages }, { us
     strength,
     rows,
     record,
-    momentOn,
-    pastMoment,
+    ...openDiary({ random, timeline }, strength),
     addTask,
     addTally,
     addProspect,

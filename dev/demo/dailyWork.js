@@ -1,8 +1,7 @@
 import { addDays, daysBetween, weekdayOf } from "@fieldpace/rules/days";
-import { workdayFrom } from "./timeline.js";
 import { CHORES, COMMITMENTS } from "./words.js";
 
-const CHORE_SHARE = 0.06;
+const CHORES_A_DAY = 1.1;
 const TALLY_SHARES = { call: 0.86, meeting: 0.02, followUp: 0.08, referral: 0.04 };
 // Most dials are a tap on Home, which records no outcome.
 const OUTCOME_SHARES = { none: 0.45, noAnswer: 0.25, leftMessage: 0.15, spoke: 0.11, booked: 0.04 };
@@ -20,7 +19,7 @@ function addPlannedTask({ random, timeline }, book, task, reliability) {
 function addChore(firm, book) {
   const { random } = firm;
   const created = book.pastMoment();
-  const due = book.momentOn(workdayFrom(addDays(created.day, random.between(1, 8))));
+  const due = book.appointmentFrom(addDays(created.day, random.between(1, 8)));
   addPlannedTask(firm, book, { ...random.pick(CHORES), created, due }, 0.6 + 0.28 * book.strength);
 }
 
@@ -45,6 +44,10 @@ function addRandomTally({ random }, book) {
 export function addDailyWork(firm, book, { tasks }) {
   const mondays = firm.timeline.workdays.filter((day) => weekdayOf(day) === 1);
   for (const monday of mondays) addCommitments(firm, book, monday);
-  for (let count = 0; count < tasks * CHORE_SHARE; count++) addChore(firm, book);
+
+  const chores = firm.timeline.workdays.length * CHORES_A_DAY * book.strength;
+  for (let count = 0; count < chores; count++) addChore(firm, book);
+
+  // The rest are tallies.
   while (book.rows.tasks.length < tasks) addRandomTally(firm, book);
 }

@@ -12,8 +12,14 @@ const DAYS_IN = { week: 7, month: 30, quarter: 91 };
 const PLANS = [
   { title: "Calls", metric: "activityCount", kind: "call", repeat: "week", step: 5 },
   { title: "Meetings", metric: "activityCount", kind: "meeting", repeat: "week", step: 1, isManagers: true },
+  { title: "Monthly production", metric: "productionAmount", repeat: "month", step: 1000_00, isManagers: true }
+];
+
+// The strongest agents set themselves more.
+const AMBITIOUS_FROM_STRENGTH = 1.1;
+const AMBITIOUS_PLANS = [
+  ...PLANS,
   { title: "Referrals", metric: "activityCount", kind: "referral", repeat: "month", step: 1 },
-  { title: "Monthly production", metric: "productionAmount", repeat: "month", step: 1000_00, isManagers: true },
   { title: "New clients", metric: "productionCount", repeat: "quarter", step: 1 }
 ];
 
@@ -61,9 +67,12 @@ export function addGoals(firm, book, { goals }) {
   const { rows } = book;
   const dayTotals = buildDayTotals(rows.tasks, rows.sales);
   const actualFor = (goal) => actualOf(goalGains(goal, dayTotals, Object.values(firm.types)));
-  for (const plan of PLANS) addSeries(firm, book, plan, actualFor);
+  const plans = book.strength >= AMBITIOUS_FROM_STRENGTH ? AMBITIOUS_PLANS : PLANS;
+  for (const plan of plans) addSeries(firm, book, plan, actualFor);
 
-  // Each series keeps at least its running period and the one ahead.
-  rows.goals.sort((a, b) => b.endDate.localeCompare(a.endDate)).splice(Math.max(goals, 2 * PLANS.length));
+  // The oldest go, but never one that is running or still to come.
+  rows.goals = rows.goals
+    .sort((a, b) => b.endDate.localeCompare(a.endDate))
+    .filter((goal, index) => index < goals || goal.endDate >= firm.timeline.today);
   linkPlannedTasks(firm, rows);
 }

@@ -1,6 +1,7 @@
 import { openBook } from "./book.js";
 import { addDailyWork } from "./dailyWork.js";
 import { addGoals } from "./goals.js";
+import { makeHistory } from "./history.js";
 import { makeInbox } from "./inbox.js";
 import { makeOrganization } from "./people.js";
 import { addPipeline } from "./pipeline.js";
@@ -57,7 +58,8 @@ export function makeFirmRows({ seed, size, now, timeZone, passwordHash }) {
     stage_changes: inOrderOf("at", everyones("moves")),
     production: inOrderOf("updatedAt", everyones("sales")),
     tasks: inOrderOf("updatedAt", everyones("tasks")),
-    notifications: inOrderOf("createdAt", inboxes)
+    notifications: inOrderOf("createdAt", inboxes),
+    activity_log: inOrderOf("at", books.flatMap(makeHistory))
   };
   return { ...people, agents, tables };
 }

@@ -1,7 +1,6 @@
 import { addDays } from "@fieldpace/rules/days";
 import { foldText } from "@fieldpace/rules/search";
 import { randomName } from "./people.js";
-import { workdayFrom } from "./timeline.js";
 import { PLACES, PRODUCTS, PROSPECT_NOTES, TRADES } from "./words.js";
 
 // The task that takes a prospect to each stage, how many days it may take to come, and how often it works.
@@ -55,7 +54,7 @@ function addJourney({ random, timeline }, book) {
   for (const { stage, within, odds, task } of STEPS) {
     if (random.chance(NEGLECT / book.strength ** 2)) return;
 
-    const due = book.momentOn(workdayFrom(addDays(last.day, random.between(1, within))));
+    const due = book.appointmentFrom(addDays(last.day, random.between(1, within)));
     const step = { ...task, pipelineItemId: prospect.id, created: last, due };
     if (due.at > timeline.now) return book.addTask(step);
 

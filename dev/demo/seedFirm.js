@@ -7,7 +7,7 @@ import { makeFirmRows } from "./makeFirmRows.js";
 export const DEMO_SIZE = { agents: 8, days: 183, tasks: 28_000, prospects: 480, sales: 240, goals: 560 };
 
 const ROWS_AN_INSERT = 5000;
-const UNSYNCED_TABLES = ["goal_series"];
+const UNSYNCED_TABLES = ["goal_series", "activity_log"];
 
 async function insertRows(trx, table, rows) {
   for (let start = 0; start < rows.length; start += ROWS_AN_INSERT) {

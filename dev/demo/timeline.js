@@ -8,12 +8,8 @@ dayjs.extend(timezone);
 
 const HOUR_MS = 60 * 60 * 1000;
 
-function isWorkday(day) {
+export function isWorkday(day) {
   return weekdayOf(day) >= 1 && weekdayOf(day) <= 5;
-}
-
-export function workdayFrom(day) {
-  return isWorkday(day) ? day : workdayFrom(addDays(day, 1));
 }
 
 // The firm's calendar, in its own zone, from the day that it began with Fieldpace until now.
