@@ -42,6 +42,17 @@ test("a reassigned task notifies its new owner alone", async () => {
   assert.equal((await deliveredTo(agent)).length, 0);
 });
 
+test("a handover of several tasks sends one notification", async () => {
+  const { admin, manager, agent, colleague } = await newFirm();
+  for (const title of ["Send forms", "Book review"]) await create(agent, "/tasks", { title });
+  await admin.patch(`/users/${agent.id}`, { active: false });
+  await manager.post(`/users/${agent.id}/handover`, { newOwnerId: colleague.id, goals: "archive" });
+
+  assert.deepEqual(await deliveredTo(colleague), [
+    { kind: "assigned", title: "Max Manager assigned you 2 tasks", body: "Handed over from Ana Agent", recordId: null }
+  ]);
+});
+
 test("an assignment that is sent twice notifies once", async () => {
   const { manager, agent } = await newFirm();
   const task = { id: randomUUID(), title: "Send forms", ownerId: agent.id, updatedAt: "2027-01-07T15:00:00Z" };

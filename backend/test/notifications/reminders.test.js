@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { create, editTask, inboxOf, newFirm, runMinute } from "./setUp.js";
+import { workerOptions } from "../../src/job/startJobs.js";
+import { api, create, editTask, inboxOf, newFirm, runJobs, runMinute, setClock } from "./setUp.js";
 
 // A time of day in New York.
 const at = (time) => `2027-01-07T${time}:00-05:00`;
@@ -35,6 +36,17 @@ test("a reminder goes out once, when two servers run the same minute and another
 test("a reminder that fell due while no server ran goes out when one starts", async () => {
   const { agent } = await firmWithTaskAtTwo();
   await runMinute(at("13:55"));
+
+  assert.equal((await remindersOf(agent)).length, 1);
+});
+
+test("the jobs that the schedule names send the reminder", async () => {
+  const { agent } = await firmWithTaskAtTwo();
+  setClock(at("13:45"));
+  for (const { task } of workerOptions(api.context).parsedCronItems) {
+    await api.db.raw("select graphile_worker.add_job(?)", [task]);
+  }
+  await runJobs();
 
   assert.equal((await remindersOf(agent)).length, 1);
 });

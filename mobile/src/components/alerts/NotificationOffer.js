@@ -15,7 +15,7 @@ import KindIcon from "./KindIcon";
 const ANSWERED_SETTING = "hasAnsweredNotificationOffer";
 
 // iOS shows its dialog only once, so the offer waits until there is something to be notified of.
-function selectIsOffering(state) {
+export function selectIsOffering(state) {
   if (selectNotificationAccess(state) !== "undetermined" || selectPhoneSetting(state, ANSWERED_SETTING)) return false;
   return selectTasksToRemindOf(state).length > 0 || selectInbox(state).length > 0;
 }

@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import InboxRow from "../../components/alerts/InboxRow";
 import { messageTarget } from "../../components/alerts/messageTarget";
+import NotificationOffer, { selectIsOffering } from "../../components/alerts/NotificationOffer";
 import SectionTitle from "../../components/basics/SectionTitle";
 import EmptyState from "../../components/feedback/EmptyState";
 import LoadingState from "../../components/feedback/LoadingState";
@@ -55,6 +56,7 @@ export default function InboxScreen({ navigation }) {
   const hasLoaded = useSelector(selectHasLoaded);
   const today = useSelector(selectToday);
   const inbox = useSelector(selectInbox);
+  const isOffering = useSelector(selectIsOffering);
   const newIds = useNewIds();
   const rows = useMemo(() => withDayHeadings(inbox), [inbox]);
 
@@ -75,6 +77,7 @@ export default function InboxScreen({ navigation }) {
           hasLoaded ? <EmptyState icon={Bell} message={EMPTY_MESSAGE} title="No notifications yet" /> : <LoadingState />
         }
         getItemType={(item) => (item.day ? "heading" : "message")}
+        header={isOffering && <NotificationOffer />}
         renderItem={renderRow}
       />
     </>

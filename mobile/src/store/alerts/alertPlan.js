@@ -1,7 +1,7 @@
-import { buildDayTotals } from "@fieldpace/rules/goals/dayTotals";
 import { wantsKind } from "@fieldpace/rules/notifications";
 import { createSelector } from "@reduxjs/toolkit";
 import { planReminders, planSummaries } from "../../services/alerts/planAlerts";
+import { selectOwnDayTotals } from "../goals/goalSelectors";
 import { selectActivityTypes, selectCurrency, selectMe } from "../records/organizationSelectors";
 import { selectOwnRecords } from "../records/recordSelectors";
 
@@ -12,7 +12,7 @@ export const selectTasksToRemindOf = createSelector([(state) => selectOwnRecords
 function goalFactsOf(state) {
   return {
     goals: selectOwnRecords(state, "goals"),
-    dayTotals: buildDayTotals(selectOwnRecords(state, "tasks"), selectOwnRecords(state, "production")),
+    dayTotals: selectOwnDayTotals(state),
     activityTypes: selectActivityTypes(state),
     workdays: selectMe(state).workdays,
     currency: selectCurrency(state)

@@ -86,18 +86,22 @@ export default function watchCalendar(store, { device, api }) {
 
   const follower = followStore(store, device, { selectInputs, catchUp });
 
+  async function removeOwnEvents() {
+    const { calendars } = await readCalendars(device);
+    const ownerId = selectMyId(getState());
+    if (calendars.length > 0) await removeAllEvents({ device, ownerId, calendars, linkStorage: ownLinks() });
+  }
+
   // Someone who signs out still has their meetings. Someone who has left the firm keeps none of them.
   async function clear(reason) {
     await follower.pause();
     const links = ownLinks();
-    linkStorage = null;
-
-    if (reason === "deactivated") {
-      const { calendars } = await readCalendars(device);
-      const ownerId = selectMyId(getState());
-      if (calendars.length > 0) await removeAllEvents({ device, ownerId, calendars, linkStorage: links });
+    try {
+      if (reason === "deactivated") await removeOwnEvents();
+    } finally {
+      linkStorage = null;
+      await links.clear();
     }
-    await links.clear();
   }
 
   return { stop: follower.stop, settled: follower.settled, clear };
