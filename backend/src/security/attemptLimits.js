@@ -8,8 +8,8 @@ const FAILURE_WINDOW_MINUTES = 15;
 
 // A refusal that someone could learn from by trying again and again: a wrong password, or a wrong code.
 export class FailedAttempt extends ApiError {
-  constructor(status, code, message, field) {
-    super(status, code, message, field && { fields: { [field]: message } });
+  static inFields(status, code, fields) {
+    return new FailedAttempt(status, code, Object.values(fields)[0], { fields });
   }
 }
 

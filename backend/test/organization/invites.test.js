@@ -55,6 +55,14 @@ test("a used code reads as expired", async () => {
   assertExpired(await signUp({ inviteCode: code }));
 });
 
+test("someone who repeats their own sign-up is also told that they have an account", async () => {
+  const { admin } = await makeFirm(api.url);
+  const { code } = await invite(admin);
+  const { user } = await bodyOf(signUp({ inviteCode: code }));
+  const { body } = await signUp({ inviteCode: code, email: user.email });
+  assert.match(body.fields.email, /Sign in instead/);
+});
+
 test("a revoked code reads as expired", async () => {
   const { admin } = await makeFirm(api.url);
   const { code } = await invite(admin);

@@ -15,6 +15,7 @@ async function tapSignOutWithUnsentTask(person) {
   const phone = await openSettings(person);
   phone.goOffline();
   await phone.dispatch(addRecord("tasks", { title: "Send forms" }));
+  await phone.see("1 waiting");
   await phone.tap("Sign out");
   return phone;
 }

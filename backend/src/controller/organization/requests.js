@@ -1,21 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { MAX_PAGE_ROWS } from "@fieldpace/rules/limits";
 import { idField } from "@fieldpace/rules/validation/fields";
+import { pageQuery } from "@fieldpace/rules/validation/records";
 import { invalid, parseInput } from "../../service/errors.js";
 
-const LIMIT_RULE = `A page has 1 to ${MAX_PAGE_ROWS} rows`;
-
 const idSchema = z.object({ id: idField() });
-const pageSchema = z.object({
-  limit: z.coerce
-    .number(LIMIT_RULE)
-    .int(LIMIT_RULE)
-    .min(1, LIMIT_RULE)
-    .max(MAX_PAGE_ROWS, LIMIT_RULE)
-    .default(MAX_PAGE_ROWS),
-  after: z.string().optional()
-});
 
 export function pathId(req) {
   return parseInput(idSchema, req.params).id;
@@ -30,7 +19,7 @@ export function parseNewEntry(schema, req) {
 
 // The page that the request asks for, of a list that is short enough to read whole.
 export function pageOfList(req, rows) {
-  const { limit, after } = parseInput(pageSchema, req.query);
+  const { limit, after } = parseInput(pageQuery, req.query);
   const start = rows.findIndex((row) => row.id === after) + 1;
   if (after && start === 0) throw invalid({ after: "Give the `next` of the page before" });
 

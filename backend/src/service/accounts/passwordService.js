@@ -16,11 +16,11 @@ function wrongCredentials() {
 
 // Not a 401, which would tell the phone that its token has expired.
 function wrongCurrentPassword() {
-  return new FailedAttempt(400, "invalid", "That is not your current password", "currentPassword");
+  return FailedAttempt.inFields(400, "invalid", { currentPassword: "That is not your current password" });
 }
 
 function resetCodeExpired() {
-  return new FailedAttempt(410, "resetCodeExpired", "This code has expired, or is not for this email", "code");
+  return FailedAttempt.inFields(410, "resetCodeExpired", { code: "This code has expired, or is not for this email" });
 }
 
 // Runs `work(trx, user)` for whoever knows this password, and throws `refusal()` at anyone else.

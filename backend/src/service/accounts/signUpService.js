@@ -27,14 +27,20 @@ const FIRST_STAGES = [
   { name: "Lost", kind: "lost" }
 ];
 
+const EMAIL_TAKEN = { email: "This email already has an account. Sign in instead." };
+
 function emailTaken() {
-  return new FailedAttempt(400, "invalid", "This email already has an account. Sign in instead.", "email");
+  return FailedAttempt.inFields(400, "invalid", EMAIL_TAKEN);
 }
 
-async function requireOpenInvite(db, code, time) {
+async function requireOpenInvite(db, { code, email }, time) {
   const invite = await findInvite(db, { code });
   if (invite && inviteStatus(invite, time.toISOString()) === "open") return invite;
-  throw new FailedAttempt(410, "inviteExpired", "Invite code expired", "inviteCode");
+
+  // Someone whose sign-up went through, but whose answer was lost, needs to hear that they have an account.
+  const wasUsedByThem = invite?.usedBy && (await findUser(db, { id: invite.usedBy, email }));
+  const fields = { inviteCode: "Invite code expired", ...(wasUsedByThem && EMAIL_TAKEN) };
+  throw FailedAttempt.inFields(410, "inviteExpired", fields);
 }
 
 async function addUser(trx, fields) {
@@ -70,7 +76,7 @@ function foundOrganization(context, account, { organizationName, currency }) {
 function joinOrganization(context, account, { orgId, code }) {
   return writeInOrganization(context.db, orgId, async (trx, nextSeq) => {
     // Read again under the lock: of two sign-ups racing for one code, only one finds it open.
-    const { role, teamId } = await requireOpenInvite(trx, code, context.now());
+    const { role, teamId } = await requireOpenInvite(trx, { code, email: account.email }, context.now());
     const user = await addUser(trx, { ...account, orgId, role, teamId, seq: nextSeq() });
     await markInviteUsed(trx, code, user.id);
     if (teamId && role !== "agent") await addManagerToTeam(trx, nextSeq, user);
@@ -82,7 +88,7 @@ export async function signUp(context, address, input) {
   const { name, email, password, timeZone = "UTC", inviteCode } = input;
   await requireKnownTimeZone(context.db, timeZone);
   const invite = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
-    const found = inviteCode && (await requireOpenInvite(context.db, inviteCode, context.now()));
+    const found = inviteCode && (await requireOpenInvite(context.db, { code: inviteCode, email }, context.now()));
     if (await findUser(context.db, { email })) throw emailTaken();
     return found;
   });

@@ -4,6 +4,7 @@ import { findUser, findUsers, updateUser } from "../../repository/accounts/userR
 import { deleteDevicesOfUser } from "../../repository/notifications/deviceRepository.js";
 import { revokeInvites } from "../../repository/organization/inviteRepository.js";
 import { findTeams } from "../../repository/organization/listRepository.js";
+import { rememberOversight } from "../../repository/records/oversightRepository.js";
 import { invalid, notFound } from "../errors.js";
 import { writeAsAdmin } from "./permissions.js";
 import { removeManagerFromTeams, requireKnownTeam } from "./teamService.js";
@@ -31,6 +32,7 @@ export function editMembership(context, user, id, changes) {
     if (!before) throw notFound("There is no such user");
     requireKnownTeam(await findTeams(trx, user.orgId), changes.teamId);
 
+    await rememberOversight(trx, user.orgId);
     const member = await updateUser(trx, id, { ...changes, seq: nextSeq() });
     await requireAnAdminLeft(trx, member);
 

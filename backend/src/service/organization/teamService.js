@@ -1,6 +1,7 @@
 import { isLeader } from "@fieldpace/rules/access";
 import { findUsers } from "../../repository/accounts/userRepository.js";
 import { findTeams, saveTeam } from "../../repository/organization/listRepository.js";
+import { rememberOversight } from "../../repository/records/oversightRepository.js";
 import { invalid } from "../errors.js";
 import { requireEntry, requirePlaceInList, requireSaved } from "./listRules.js";
 import { writeAsAdmin } from "./permissions.js";
@@ -32,6 +33,7 @@ export function addTeam(context, user, input) {
 export function editTeam(context, user, id, changes) {
   return writeAsAdmin(context, user, async (trx, nextSeq) => {
     const teams = await findTeams(trx, user.orgId);
+    await rememberOversight(trx, user.orgId);
     return storeTeam(trx, nextSeq, teams, { ...requireEntry(teams, id, NOUN), ...changes });
   });
 }
