@@ -25,13 +25,16 @@ export async function up(knex) {
       seq bigint not null
     );
     create index on tasks ("ownerId", seq) where "deletedAt" is null;
+    -- The lists' orders, for one owner and for a whole firm. Undated tasks come last in both directions.
     create index on tasks ("ownerId", coalesce("dueAt", 'infinity'), id) where "deletedAt" is null;
+    create index on tasks ("ownerId", coalesce("dueAt", '-infinity'), id) where "deletedAt" is null;
     create index on tasks ("orgId", coalesce("dueAt", 'infinity'), id) where "deletedAt" is null;
     create index on tasks ("orgId", coalesce("dueAt", '-infinity'), id) where "deletedAt" is null;
     create index on tasks ("orgId", status, coalesce("dueAt", 'infinity'), id)
       where status <> 'done' and "deletedAt" is null;
     create index on tasks ("ownerId") where status = 'open' and "deletedAt" is null;
     create index on tasks ("orgId", "completedAt", id) where status = 'done' and "deletedAt" is null;
+    -- Goal progress and reports.
     create index on tasks ("ownerId", "completedOn") include ("activityTypeId", outcome)
       where status = 'done' and "deletedAt" is null;
     create index on tasks ("goalId") where "goalId" is not null;

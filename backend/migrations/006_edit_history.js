@@ -38,9 +38,16 @@ export async function up(knex) {
     );
     create index on removals ("userId", seq);
     create index on removals ("userId", seq) include ("newOwnerId") where "newOwnerId" is not null;
+
+    -- Who has overseen whom, whether or not they still do.
+    create table past_oversight (
+      "leaderId" uuid not null references users,
+      "userId" uuid not null references users,
+      primary key ("leaderId", "userId")
+    );
   `);
 }
 
 export async function down(knex) {
-  await knex.raw("drop table removals, edit_keys, activity_log");
+  await knex.raw("drop table past_oversight, removals, edit_keys, activity_log");
 }

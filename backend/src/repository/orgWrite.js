@@ -11,6 +11,16 @@ async function inTurn(orgId, work) {
   return result;
 }
 
+// Most writes change one row, so taking the lock also reserves one value, which spares them a second statement.
+async function lockCounter(trx, orgId) {
+  const [{ value }] = await trx("sync_counters")
+    .where({ orgId })
+    .increment("value")
+    .returning("value")
+    .options({ name: "lock_counter" });
+  return value;
+}
+
 /**
  * Runs `work(trx, nextSeq)` in a transaction that holds the organization's sync counter, and gives its result.
  * Each changed row takes `seq: nextSeq()`. The lock makes rows commit in the order of their `seq`, so a phone that
@@ -21,10 +31,10 @@ async function inTurn(orgId, work) {
 export function writeInOrganization(db, orgId, work) {
   return inTurn(orgId, () =>
     db.transaction(async (trx) => {
-      const counter = await trx("sync_counters").where({ orgId }).forUpdate().first("value");
-      let { value } = counter;
+      const reserved = await lockCounter(trx, orgId);
+      let value = reserved - 1;
       const result = await work(trx, () => ++value);
-      if (value > counter.value) await trx("sync_counters").where({ orgId }).update({ value });
+      if (value !== reserved) await trx("sync_counters").where({ orgId }).update({ value });
       return result;
     })
   );

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { makeFirm } from "../support/firm.js";
 import { addGoal, addProspect, addTask, withFirm } from "../support/recordsApi.js";
 
-let agent, colleague, manager, stages, url;
+let admin, agent, colleague, manager, stages, url;
 withFirm((firm, api) => {
-  ({ agent, colleague, manager, stages } = firm);
+  ({ admin, agent, colleague, manager, stages } = firm);
   url = api.url;
 });
 
@@ -34,6 +34,15 @@ test("a task whose prospect went to a colleague meanwhile is saved without the l
   await manager.patch(`/pipeline-items/${prospect.id}`, { ownerId: colleague.id });
 
   assert.equal((await addTask(agent, { pipelineItemId: prospect.id })).pipelineItemId, null);
+});
+
+test("a manager's task for an agent who left their team meanwhile is saved without the link", async () => {
+  const goal = await addGoal(agent);
+  await admin.patch(`/users/${agent.id}`, { teamId: null });
+
+  const task = await addTask(manager, { ownerId: agent.id, goalId: goal.id });
+
+  assert.equal((await agent.get(`/tasks/${task.id}`)).body.goalId, null);
 });
 
 test("a task whose prospect was never saved is saved without the link", async () => {

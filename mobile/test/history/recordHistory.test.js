@@ -23,7 +23,7 @@ test("the history says who renamed a task, and what it was called before", async
   const phone = await openHistory();
 
   await phone.see("Max Manager renamed this task");
-  expect(phone.sees("Was Send forms")).toBe(true);
+  expect(phone.sees("Before: Send forms")).toBe(true);
 });
 
 test("an edit that lost is shown with its text, and with when it was made", async () => {

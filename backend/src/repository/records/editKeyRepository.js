@@ -3,11 +3,14 @@ export async function findOutcome(db, userId, key) {
   return row?.outcome;
 }
 
-export function insertOutcome(db, { userId, key, outcome, createdAt }) {
-  return db("edit_keys")
+// False when the key already has an outcome, which then stands.
+export async function insertOutcome(db, { userId, key, outcome, createdAt }) {
+  const { rowCount } = await db("edit_keys")
     .insert({ userId, key, outcome: JSON.stringify(outcome), createdAt })
     .onConflict()
-    .ignore();
+    .ignore()
+    .options({ name: "insert_outcome" });
+  return rowCount === 1;
 }
 
 export function deleteOutcomesBefore(db, time) {

@@ -27,6 +27,11 @@ export function updateRows(db, table, columns, rows) {
   );
 }
 
+// Runs two statements in one round trip. Neither has been awaited yet, and neither reads what the other writes.
+export function runTogether(db, first, second) {
+  return db.raw("with first as (?) ?", [first, second]);
+}
+
 export function findTeamMemberIds(db, team) {
   return db("users").where({ orgId: team.orgId, teamId: team.id }).pluck("id");
 }

@@ -1,4 +1,5 @@
 import { actsFor } from "@fieldpace/rules/access";
+import { findOnceOverseenIds } from "../../repository/records/oversightRepository.js";
 import { findRow, findRowInAnyOrganization } from "../../repository/records/recordRepository.js";
 import { wasRemovedFrom } from "../../repository/records/removalRepository.js";
 import { invalid } from "../errors.js";
@@ -32,7 +33,8 @@ export async function requireActivityType(write, version) {
 }
 
 async function wasOnceVisible({ trx, user }, collection, target) {
-  return target.createdBy === user.id || wasRemovedFrom(trx, idsActedFor(user), collection, target.id);
+  const everActedFor = [...idsActedFor(user), ...(await findOnceOverseenIds(trx, user.id))];
+  return everActedFor.includes(target.ownerId) || wasRemovedFrom(trx, everActedFor, collection, target.id);
 }
 
 // The value to store for "goalId" or "pipelineItemId". An edit may wait on a phone for days, so a link whose target

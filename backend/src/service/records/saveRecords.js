@@ -1,4 +1,4 @@
-import { insertRows, updateRows } from "../../repository/records/recordRepository.js";
+import { insertRows, runTogether, updateRows } from "../../repository/records/recordRepository.js";
 import { TABLES } from "../../repository/records/tables.js";
 import { withChanges } from "./conflicts.js";
 import { followHolders } from "./holders.js";
@@ -18,8 +18,8 @@ export async function insertRecords(write, collection, action, records) {
 
   const rows = records.map((record) => ({ ...record, seq: write.nextSeq() }));
   const versions = records.map((after) => ({ after }));
-  await insertRows(write.trx, TABLES[collection], rows);
-  await logVersions(write, collection, action, versions);
+  const insert = insertRows(write.trx, TABLES[collection], rows);
+  await runTogether(write.trx, insert, logVersions(write, collection, action, versions));
 }
 
 function changedColumns(versions) {
@@ -31,8 +31,8 @@ export async function saveVersions(write, collection, action, versions) {
   if (versions.length === 0) return;
 
   const rows = versions.map(({ after }) => ({ ...after, seq: write.nextSeq() }));
-  await updateRows(write.trx, TABLES[collection], [...changedColumns(versions), "seq"], rows);
-  await logVersions(write, collection, action, versions);
+  const update = updateRows(write.trx, TABLES[collection], [...changedColumns(versions), "seq"], rows);
+  await runTogether(write.trx, update, logVersions(write, collection, action, versions));
   await followHolders(write, collection, versions);
 }
 

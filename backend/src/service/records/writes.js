@@ -16,14 +16,16 @@ export function writeAsUser(context, user, work) {
   return writeAsServer(context, user.orgId, (write) => work({ ...write, user }));
 }
 
-function replay({ subject, result, refusal }, askedSubject) {
+class RepeatedWrite extends Error {}
+
+function answerWith({ subject, result, refusal }, askedSubject) {
   if (subject !== askedSubject) throw invalid({ editKey: "This Idempotency-Key was used for a different edit" });
   if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extra);
   return result;
 }
 
 /**
- * As `writeAsUser`, but a write whose key this user has sent before is not run again: it gets the first one's result
+ * As `writeAsUser`, but a write whose key this user has sent before changes nothing: it gets the first one's result
  * or refusal. `subject` names what is being written. The result is stored, so it should hold ids and counts only.
  */
 export async function writeOnce(context, user, { editKey, subject }, work) {
@@ -34,19 +36,16 @@ export async function writeOnce(context, user, { editKey, subject }, work) {
 
   try {
     return await writeAsUser(context, user, async (write) => {
-      const earlier = await findOutcome(write.trx, user.id, editKey);
-      if (earlier) return replay(earlier, subject);
-
       const result = await work(write);
-      await remember(write.trx, { result });
+      // Repeats are rare, so the key is checked by storing it, and a repeat is rolled back.
+      if (!(await remember(write.trx, { result }))) throw new RepeatedWrite();
       return result;
     });
   } catch (error) {
     // The user is told that a refused edit was not saved, so a late copy of it must not be applied after all.
-    if (error instanceof ApiError) {
-      const { status, code, message, extra } = error;
-      await remember(context.db, { refusal: { status, code, message, extra } });
-    }
-    throw error;
+    if (error instanceof ApiError) await remember(context.db, { refusal: { ...error, message: error.message } });
+    else if (!(error instanceof RepeatedWrite)) throw error;
+
+    return answerWith(await findOutcome(context.db, user.id, editKey), subject);
   }
 }

@@ -15,7 +15,7 @@ export default function FieldList({ values, oldValues, fields = shownFields(valu
         </Text>
         {oldValues && !isBlank(oldValues[field]) && (
           <Text selectable style={textStyles.meta}>
-            Was <FieldValue field={field} values={oldValues} />
+            Before: <FieldValue field={field} values={oldValues} />
           </Text>
         )}
       </View>
