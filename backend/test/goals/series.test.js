@@ -151,3 +151,10 @@ test("a weekly goal that becomes monthly is followed by a month", async () => {
   await change(await weeklyGoal(), { repeat: "month", startDate: "2027-01-01", endDate: "2027-01-31" });
   assert.deepEqual(await each("endDate"), ["2027-01-31", "2027-02-28"]);
 });
+
+test("an agent cannot stop a series that has passed to a colleague", async () => {
+  const goal = await world.goal(world.agent, { repeat: "week" });
+  const next = await change((await periods())[1], { ownerId: world.colleague.id });
+  await bodyOf(world.agent.patch(`/goals/${goal.id}`, { repeat: null }));
+  assert.equal((await world.reread(next)).repeat, "week");
+});

@@ -19,6 +19,10 @@ export function findDueSeries(db, orgId, now) {
     .select("goal_series.*", db.raw(`${OWNERS_TODAY_SQL} as today`, { now }));
 }
 
+export function findSeries(db, id) {
+  return db("goal_series").where({ id }).first();
+}
+
 export async function insertSeries(db, series) {
   await db("goal_series").insert(series);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { canEditGoal } from "@fieldpace/rules/access";
 import { periodsToMake } from "@fieldpace/rules/goals/series";
 import { GOAL_DEFAULTS, GOAL_FIELD_GROUPS, GOAL_SCHEDULE_FIELDS } from "@fieldpace/rules/validation/goal";
 import {
@@ -7,6 +8,7 @@ import {
   findDueSeries,
   findFollowingPeriods,
   findOrgIdsWithDueSeries,
+  findSeries,
   insertSeries
 } from "../../repository/goals/seriesRepository.js";
 import { findOwnersDay } from "../../repository/tasks/taskRepository.js";
@@ -72,6 +74,12 @@ async function passOn(write, version, following) {
   await refreshGoalStatuses(write, { ids: following.map((period) => period.id) });
 }
 
+// Later periods may have passed to someone whose goals this user cannot change.
+async function mayChangeAll({ trx, user }, seriesId, following) {
+  const series = await findSeries(trx, seriesId);
+  return [series, ...following].filter(Boolean).every((goal) => canEditGoal(user, goal));
+}
+
 // Starts, changes or stops the goal's series, as the edit from `before` to `after` asks.
 export async function followEditInSeries(write, version) {
   const { before, after } = version;
@@ -85,6 +93,8 @@ export async function followEditInSeries(write, version) {
 
   const today = await findOwnersDay(write.trx, before.ownerId, write.now);
   const following = await findFollowingPeriods(write.trx, before, today);
+  if (!(await mayChangeAll(write, before.seriesId, following))) return;
+
   if (GOAL_SCHEDULE_FIELDS.some((field) => hasChanged(version, field))) {
     await stopSeries(write, before.seriesId, following);
     if (after.repeat) await startSeries(write, after);
