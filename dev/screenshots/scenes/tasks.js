@@ -31,6 +31,7 @@ export default [
   { name: "list", as: "agent", show: tapping("Tasks") },
   { name: "empty", as: "newcomer", show: tapping("Tasks") },
   { name: "done", as: "agent", show: tapping("Tasks", "Status: Open", "Done") },
+  { name: "recount", as: "agent", show: tapping("Tasks", "Status: Open", "Done", /calls logged/) },
   { name: "everyone", as: "agent", show: tapping("Tasks", "Everyone") },
   { name: "person", as: "manager", show: tapping("Tasks", "Person…") },
   { name: "quick-menu", as: "agent", show: tapping("Add") },
@@ -73,6 +74,42 @@ export default [
     async show(app) {
       await addOverdueTask(app);
       await app.tap(LONG_TITLE);
+    }
+  },
+  {
+    name: "swipe",
+    as: "agent",
+    async show(app) {
+      await app.tap("Tasks");
+      const { y } = await app.page.getByText("Send rollover forms").last().boundingBox();
+      await app.page.mouse.move(70, y);
+      await app.page.mouse.down();
+      await app.page.mouse.move(200, y, { steps: 8 });
+    }
+  },
+  {
+    name: "undo",
+    as: "newcomer",
+    async show(app) {
+      await addOverdueTask(app);
+      await app.tap(`Complete ${LONG_TITLE}`);
+      await app.see("Undo");
+    }
+  },
+  {
+    name: "not-saved",
+    as: "newcomer",
+    async show(app) {
+      const id = await addOverdueTask(app);
+      // The task is deleted while its edit is on the way.
+      await app.page.route(`**/tasks/${id}`, async (route) => {
+        if (route.request().method() === "PATCH") await app.api("DELETE", `/tasks/${id}`);
+        await route.continue();
+      });
+      await tapping(LONG_TITLE, "Edit", "Tomorrow")(app);
+      await app.type("Notes", "They moved the meeting to their accountant's office.");
+      await app.tap("Save task");
+      await app.tap("Review");
     }
   },
   {

@@ -14,10 +14,10 @@ export function useEditor({ schema, defaultValues, onSave, onSaved }) {
   const phase = useRef("editing");
 
   useEffect(() => {
-    const callback = () => {
-      if (phase.current === "saved") phase.current = "editing";
+    const callback = ({ isDirty }) => {
+      if (isDirty && phase.current === "saved") phase.current = "editing";
     };
-    return subscribe({ formState: { values: true }, callback });
+    return subscribe({ formState: { isDirty: true }, callback });
   }, [subscribe]);
 
   function showRefusal({ message, fields }) {

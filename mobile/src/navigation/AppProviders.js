@@ -2,7 +2,6 @@ import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import ToastHost from "../components/feedback/ToastHost";
 import RecoveryScreen from "../screens/trouble/RecoveryScreen";
 
 export default function AppProviders({ children }) {
@@ -11,7 +10,6 @@ export default function AppProviders({ children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ErrorBoundary FallbackComponent={RecoveryScreen}>{children}</ErrorBoundary>
-          <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

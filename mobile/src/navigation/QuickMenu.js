@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../components/basics/Button";
 import Touchable from "../components/basics/Touchable";
 import Overlay from "../components/dialogs/Overlay";
-import { hideToast } from "../components/feedback/toasts";
 import Columns from "../components/layout/Columns";
 import { colors, radii, sizes, spacing } from "../constants/theme";
 
@@ -37,18 +36,12 @@ export default function QuickMenu() {
   const [isOpen, setIsOpen] = useState(false);
   const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.gutter;
 
-  function onOpen() {
-    // A toast would lie right over the tiles.
-    hideToast();
-    setIsOpen(true);
-  }
-
   function onChoose(route) {
     setIsOpen(false);
     navigation.navigate(route, {});
   }
 
-  if (!isOpen) return <GreenButton bottom={bottom} icon={Plus} label="Add" onPress={onOpen} />;
+  if (!isOpen) return <GreenButton bottom={bottom} icon={Plus} label="Add" onPress={() => setIsOpen(true)} />;
 
   return (
     <Overlay onClose={() => setIsOpen(false)}>
@@ -83,6 +76,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brightGreen,
     boxShadow: `0 6px 12px ${colors.nightGlow}`
   },
-  tiles: { position: "absolute", left: spacing.gutter, right: spacing.gutter },
+  tiles: {
+    position: "absolute",
+    left: spacing.gutter,
+    right: spacing.gutter,
+    padding: 8,
+    borderRadius: radii.summary,
+    backgroundColor: colors.tabBar
+  },
   tile: { flexGrow: 1, minHeight: 54 }
 });

@@ -28,6 +28,7 @@ export default function RootNavigator() {
   // The splash screen stays until something is drawn, so a signed-in user never glimpses the sign-in screen.
   if (status === "starting") return null;
 
+  // The key keeps a screen, a dialog or an Undo from outliving the sign-in that it belongs to.
   return (
     <AppProviders>
       <StatusBar style={isSignedIn ? "dark" : "light"} />

@@ -1,10 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
 import NotificationOpener from "../components/alerts/NotificationOpener";
-import { hideToast } from "../components/feedback/toasts";
 import GoalCelebration from "../components/goals/GoalCelebration";
 import CallOutcomePrompt from "../components/pipeline/CallOutcomePrompt";
 import SyncFrame from "../components/sync/SyncFrame";
+import { useRefusalToast } from "../components/sync/useRefusalToast";
 import TaskPrompts from "../components/tasks/TaskPrompts";
 import { colors } from "../constants/theme";
 import alertRoutes from "./routes/alertRoutes";
@@ -43,8 +42,7 @@ const SCREEN_OPTIONS = {
 const withSyncFrame = ({ children }) => <SyncFrame>{children}</SyncFrame>;
 
 export default function SignedInStack() {
-  // An Undo must not outlive the sign-in that it belongs to.
-  useEffect(() => hideToast, []);
+  useRefusalToast();
 
   return (
     <TaskPrompts>

@@ -1,14 +1,8 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import SyncFrame from "../components/sync/SyncFrame";
 import QuickMenu from "./QuickMenu";
-import TabBar from "./TabBar";
-import tabRoutes from "./routes/tabRoutes";
-
-const Tab = createBottomTabNavigator();
-
-const renderTabBar = (props) => <TabBar {...props} />;
+import TabNavigator from "./TabNavigator";
 
 export default function Tabs() {
   const insets = useSafeAreaInsets();
@@ -16,11 +10,7 @@ export default function Tabs() {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <SyncFrame>
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-          {tabRoutes.map((route) => (
-            <Tab.Screen key={route.name} {...route} />
-          ))}
-        </Tab.Navigator>
+        <TabNavigator />
       </SyncFrame>
       <QuickMenu />
     </View>

@@ -113,3 +113,11 @@ test("typed notes are saved even if the task is deleted elsewhere while they are
 
   expect(await saveAndReadTasks(phone, firm.agent)).toMatchObject([{ notes: "By courier" }]);
 });
+
+test("a new task that is put on tomorrow starts in the morning", async () => {
+  const phone = await startNewTask((await newFirm()).agent);
+
+  await phone.tap("Tomorrow");
+
+  expect(await phone.see("Time: 09:00")).toBeTruthy();
+});

@@ -88,7 +88,7 @@ export default function ChoiceList({
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   // The dialog would jump at each letter typed if its height followed the matches.
-  steadyHeight: { height: 360 },
+  steadyHeight: { height: 360, borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
   chosen: { borderRadius: radii.tile, backgroundColor: colors.selected },
   label: { fontWeight: "500" },
   chosenLabel: { color: colors.onSelected },

@@ -1,7 +1,8 @@
 import { use, useEffect, useEffectEvent, useId, useLayoutEffect } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet } from "react-native";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { colors } from "../../constants/theme";
+import { useDevice } from "../../hooks/useDevice";
 import { OverlayContext } from "./OverlayHost";
 
 const FADE_IN = FadeIn.duration(140);
@@ -10,6 +11,7 @@ const FADE_IN = FadeIn.duration(140);
 // and VoiceOver's escape gesture call onClose. The children render in OverlayHost, outside their screen's contexts.
 export default function Overlay({ onClose, children }) {
   const id = useId();
+  const { backButton } = useDevice();
   const host = use(OverlayContext);
 
   useLayoutEffect(() => {
@@ -31,10 +33,7 @@ export default function Overlay({ onClose, children }) {
     onClose();
     return true;
   });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => onBack());
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => backButton.subscribe(() => onBack()), [backButton]);
 
   return null;
 }

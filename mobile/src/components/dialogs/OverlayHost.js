@@ -1,10 +1,11 @@
 import { createContext, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import ToastHost from "../feedback/ToastHost";
 
 export const OverlayContext = createContext(null);
 
-// Draws every open Overlay above the navigator, as plain views. A native Modal would not do: iOS refuses to present
-// one while another is closing, and it would cover the toasts.
+// Draws every open Overlay above the navigator, as plain views, and the toasts above those. A native Modal would not
+// do: iOS refuses to present one while another is closing, and it would cover the toasts.
 export default function OverlayHost({ children }) {
   const [layers, setLayers] = useState(new Map());
   const host = useMemo(
@@ -26,6 +27,7 @@ export default function OverlayHost({ children }) {
           {content}
         </View>
       ))}
+      <ToastHost isDialogOpen={layers.size > 0} />
     </OverlayContext>
   );
 }

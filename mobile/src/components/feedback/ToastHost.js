@@ -4,13 +4,13 @@ import Toast from "react-native-toast-message";
 import { colors, radii, sizes, spacing, tones } from "../../constants/theme";
 import Button from "../basics/Button";
 
-function renderMessage({ isVisible, text1, hide, props: { actionLabel, onAction, isError } }) {
+function renderMessage({ isVisible, text1, hide, props: { actionLabel, onAction, onUndo, isError } }) {
   // The library only slides a hidden toast off the screen, where a screen reader could still press its Undo.
   if (!isVisible) return null;
 
-  function onPress() {
+  function run(action) {
     hide();
-    onAction();
+    action();
   }
 
   return (
@@ -18,22 +18,28 @@ function renderMessage({ isVisible, text1, hide, props: { actionLabel, onAction,
       <Text numberOfLines={4} style={styles.message}>
         {text1}
       </Text>
-      {onAction && <Button label={actionLabel} onPress={onPress} variant="nightLink" />}
+      {onAction && <Button label={actionLabel} onPress={() => run(onAction)} variant="nightLink" />}
+      {onUndo && <Button label="Undo" onPress={() => run(onUndo)} variant="nightLink" />}
     </View>
   );
 }
 
 const TOAST_TYPES = { message: renderMessage };
 
-// Toasts sit above the plus button, which also keeps them clear of a form's Save.
-export default function ToastHost() {
-  const bottomOffset =
-    useSafeAreaInsets().bottom + sizes.tabBar + sizes.plusButton + spacing.gutter + spacing.betweenCards;
+// Toasts sit above the plus button, which also keeps them clear of a form's Save. While a dialog is open they drop to
+// the foot of the screen, clear of its buttons. The frame moves, because the library fixes an offset as it shows a toast.
+export default function ToastHost({ isDialogOpen }) {
+  const bottom = useSafeAreaInsets().bottom + (isDialogOpen ? 0 : sizes.tabBar + spacing.gutter + sizes.plusButton);
 
-  return <Toast bottomOffset={bottomOffset} config={TOAST_TYPES} position="bottom" />;
+  return (
+    <View style={[styles.frame, { bottom }]}>
+      <Toast bottomOffset={spacing.betweenCards} config={TOAST_TYPES} position="bottom" />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  frame: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,4 +1,6 @@
 import { localDayOf } from "@fieldpace/rules/days";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectQuickDueDays, suggestDueTime, withTimeOfDay } from "../../store/tasks/dueTimes";
@@ -10,29 +12,40 @@ import FieldRow from "./FieldRow";
 import { useField } from "./useField";
 
 const NO_DATE = { value: null, label: "No date" };
+const COLUMN_WIDTHS = [124, 90, 98];
+const NARROWEST_FOR_THREE = 360;
 
 // Holds an ISO time, or null. `children` is one more field for the row of the date and the time.
-export default function DueField({ form, name, label, hint, allowsNoDate, children }) {
+// Another day keeps the hour, unless that hour was only suggested: "Tomorrow" tapped late at night means the morning.
+export default function DueField({ form, name, label, hint, allowsNoDate, startsAsSuggestion, children }) {
   const dispatch = useDispatch();
   const { value: dueAt, error, onChange } = useField(form, name);
+  const [isHourChosen, setIsHourChosen] = useState(!startsAsSuggestion);
   const today = useSelector(selectToday);
   const quickDays = useSelector(selectQuickDueDays);
+  const { width, fontScale } = useWindowDimensions();
+  const fitsThree = width / fontScale >= NARROWEST_FOR_THREE;
   const day = dueAt ? localDayOf(dueAt) : null;
 
   // Read when the picker answers: on iOS a chip can be tapped while it is open.
   const latestDueAt = () => form.getValues(name);
 
+  function onPickTime(date) {
+    setIsHourChosen(true);
+    onChange(withTimeOfDay(localDayOf(latestDueAt()), date));
+  }
+
   return (
     <>
       <FieldFrame error={error} hint={hint} label={label}>
         <ChipRow
-          onChange={(chosenDay) => onChange(chosenDay && dispatch(suggestDueTime(chosenDay, dueAt)))}
+          onChange={(chosenDay) => onChange(chosenDay && dispatch(suggestDueTime(chosenDay, isHourChosen && dueAt)))}
           options={allowsNoDate ? [...quickDays, NO_DATE] : quickDays}
           value={day}
         />
       </FieldFrame>
       {dueAt && (
-        <FieldRow minWidth={104}>
+        <FieldRow minWidth={COLUMN_WIDTHS}>
           <DateTimeBox
             label="Date"
             mode="date"
@@ -40,16 +53,11 @@ export default function DueField({ form, name, label, hint, allowsNoDate, childr
             text={dayText(day, today)}
             value={new Date(dueAt)}
           />
-          <DateTimeBox
-            label="Time"
-            mode="time"
-            onPick={(date) => onChange(withTimeOfDay(localDayOf(latestDueAt()), date))}
-            text={timeText(dueAt)}
-            value={new Date(dueAt)}
-          />
-          {children}
+          <DateTimeBox label="Time" mode="time" onPick={onPickTime} text={timeText(dueAt)} value={new Date(dueAt)} />
+          {fitsThree && children}
         </FieldRow>
       )}
+      {dueAt && !fitsThree && children}
     </>
   );
 }

@@ -3,13 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../constants/theme";
 
 // Equal columns, which wrap when a narrow phone or large text leaves each less than `minWidth`.
+// An array gives each column a width of its own.
 export default function Columns({ minWidth = 80, children }) {
-  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const widthAt = (index) => fontScale * (Array.isArray(minWidth) ? minWidth[index] : minWidth);
 
   return (
     <View style={styles.row}>
-      {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.column, { flexBasis }]}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={child.key} style={[styles.column, { flexBasis: widthAt(index) }]}>
           {child}
         </View>
       ))}

@@ -1,5 +1,6 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
-import { sizes, textStyles } from "../../constants/theme";
+import { colors, sizes, textStyles } from "../../constants/theme";
 import ProgressBar from "../basics/ProgressBar";
 import Touchable from "../basics/Touchable";
 
@@ -20,6 +21,7 @@ export default function BarRow({ label, percent, value, note, tone, ...container
         <Text style={textStyles.strong}>{value}</Text>
         {note ? <Text style={textStyles.meta}>{note}</Text> : null}
       </View>
+      {isPressable && <ChevronRight color={colors.secondary} size={16} style={styles.chevron} />}
     </Container>
   );
 }
@@ -28,6 +30,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   // Reaches into a card's gaps, so that a list of these is no looser than its touch targets need.
   pressable: { minHeight: sizes.touchTarget, marginVertical: -4 },
+  chevron: { marginHorizontal: -4 },
   bar: { flex: 1 },
   figure: {
     flexDirection: "row",

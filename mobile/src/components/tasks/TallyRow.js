@@ -1,9 +1,10 @@
 import { activityNoun } from "@fieldpace/rules/goals/goalText";
 import { numberText } from "@fieldpace/rules/money";
+import Pencil from "lucide-react-native/icons/pencil";
 import Tally5 from "lucide-react-native/icons/tally-5";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { tones } from "../../constants/theme";
+import { colors, tones } from "../../constants/theme";
 import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
 import MenuRow from "../rows/MenuRow";
@@ -20,10 +21,13 @@ export default function TallyRow({ tally, count, isPartial, showsOwner }) {
 
   return (
     <MenuRow
-      detail={[showsOwner && owner?.name, isMine && "Tap to correct the count"].filter(Boolean).join(" · ")}
+      accessibilityHint={isMine ? "Corrects the count" : undefined}
+      detail={showsOwner && owner?.name}
+      isAction
       leading={<Tally5 color={tones.success.text} size={22} style={styles.icon} />}
       onPress={isMine ? () => askToRecount(tally) : undefined}
       title={`${figure} ${activityNoun(typeName, count)} logged`}
+      trailing={isMine && <Pencil color={colors.secondary} size={16} />}
     />
   );
 }

@@ -5,6 +5,7 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
 import { nearDayText } from "../../utils/dateText";
+import { OUTCOMES } from "../calls/outcomes";
 import RowGroup from "../rows/RowGroup";
 import ValueRow from "../rows/ValueRow";
 
@@ -25,6 +26,7 @@ export default function TaskFacts({ task, isReadOnly }) {
       <ValueRow label="Owner" value={nameOf(task.ownerId)} />
       {isAssigned && <ValueRow label="Created by" value={nameOf(task.createdBy)} />}
       {task.completedOn && <ValueRow label="Completed" value={nearDayText(task.completedOn, today)} />}
+      {task.outcome && <ValueRow label="Outcome" value={OUTCOMES[task.outcome].label} />}
       {goal && (
         <ValueRow
           label="Goal"

@@ -14,6 +14,7 @@ import OwnerField from "../forms/OwnerField";
 import SelectField from "../forms/SelectField";
 import TextField from "../forms/TextField";
 import FormPage from "../layout/FormPage";
+import ProspectPickerRow from "../pipeline/ProspectPickerRow";
 import RowGroup from "../rows/RowGroup";
 import GoalPickerRow from "./GoalPickerRow";
 
@@ -80,7 +81,7 @@ export default function TaskForm({ task, defaults = {} }) {
         returnKeyType="done"
       />
       <ChipsField form={form} isClearable label="Activity type" name="activityTypeId" options={typeOptions} />
-      <DueField allowsNoDate form={form} label="Due" name="dueAt">
+      <DueField allowsNoDate form={form} label="Due" name="dueAt" startsAsSuggestion={!task?.dueAt}>
         <SelectField form={form} label="Duration" name="durationMin" options={durationOptions(first.durationMin)} />
       </DueField>
       {dueAt && (
@@ -89,6 +90,7 @@ export default function TaskForm({ task, defaults = {} }) {
       <RowGroup>
         <OwnerField among="everyone" form={form} onChange={onChangeOwner} />
         {canLink && <GoalPickerRow form={form} ownerId={ownerId} />}
+        {canLink && <ProspectPickerRow form={form} ownerId={ownerId} />}
       </RowGroup>
       {seesPrivateFields && (
         <TextField form={form} label="Notes" multiline name="notes" placeholder={notesPlaceholder(viewer, ownerId)} />

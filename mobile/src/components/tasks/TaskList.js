@@ -7,7 +7,7 @@ import SectionTitle from "../basics/SectionTitle";
 import ListPage from "../layout/ListPage";
 import RowGroup from "../rows/RowGroup";
 import TallyRow from "./TallyRow";
-import { taskLines } from "./taskLines";
+import { OVERDUE, taskLines } from "./taskLines";
 import TaskRow from "./TaskRow";
 
 const kindOf = (line) => line.kind;
@@ -30,7 +30,13 @@ export default function TaskList({ filter: inlineFilter, isReadOnly, empty }) {
           {line.kind === "tally" ? (
             <TallyRow count={line.count} isPartial={line.isPartial} showsOwner={showsOwner} tally={line.tally} />
           ) : (
-            <TaskRow isReadOnly={isReadOnly} showsOwner={showsOwner} task={line.task} underDay={line.section} />
+            <TaskRow
+              isReadOnly={isReadOnly}
+              isUnderOverdue={line.section === OVERDUE}
+              showsOwner={showsOwner}
+              task={line.task}
+              underDay={line.section}
+            />
           )}
         </RowGroup>
       );

@@ -22,7 +22,8 @@ import { useTaskSummary } from "./useTaskSummary";
 const COMPLETE = { status: "done", verb: "Complete", swipe: { label: "Done", icon: Check, color: tones.success.text } };
 const REOPEN = { status: "open", verb: "Reopen", swipe: { label: "Reopen", icon: RotateCcw, color: tones.info.text } };
 
-function TaskRow({ task, isReadOnly, ...summarySettings }) {
+// Under a heading that already says "Overdue", the badge only offers the move.
+function TaskRow({ task, isReadOnly, isUnderOverdue, ...summarySettings }) {
   const navigation = useNavigation();
   const actions = useTaskActions();
   const today = useSelector(selectToday);
@@ -62,7 +63,7 @@ function TaskRow({ task, isReadOnly, ...summarySettings }) {
       >
         <RowText detail={detail} numberOfLines={2} title={task.title} titleStyle={!isOpen && styles.closedTitle} />
         {isOpen && !isLate && task.dueAt && task.calendarSync && <CalendarCheck color={colors.secondary} size={18} />}
-        {isLate && !canEdit && <Badge label="Overdue" tone="danger" />}
+        {isLate && !canEdit && !isUnderOverdue && <Badge label="Overdue" tone="danger" />}
       </Touchable>
       {isLate && canEdit && (
         <Touchable
@@ -70,7 +71,7 @@ function TaskRow({ task, isReadOnly, ...summarySettings }) {
           onPress={() => actions.askWhereToMove(task)}
           style={styles.overdue}
         >
-          <Badge label="Overdue" tone="danger" trailingIcon={ChevronDown} />
+          <Badge label={isUnderOverdue ? "Move" : "Overdue"} tone="danger" trailingIcon={ChevronDown} />
         </Touchable>
       )}
     </View>

@@ -2,7 +2,7 @@ import { localDayOf, localTimeOn } from "@fieldpace/rules/days";
 import { groupRows } from "@fieldpace/rules/rows";
 import { nearDayText } from "../../utils/dateText";
 
-const OVERDUE = "overdue";
+export const OVERDUE = "overdue";
 const UNDATED = "undated";
 const TITLES = { [OVERDUE]: "Overdue", [UNDATED]: "No date" };
 
@@ -21,16 +21,18 @@ function isTallyLine(line) {
   return line.task.isTally;
 }
 
+// In the order of their names, so that the lines keep their places while tallies come and go.
 function mergeTallies(lines, isPartial) {
   const keyed = lines.map(({ task }) => ({ task, id: `${task.completedOn} ${task.ownerId} ${task.activityTypeId}` }));
 
-  return [...groupRows(keyed, "id")].map(([id, group]) => ({
+  const merged = [...groupRows(keyed, "id")].map(([id, group]) => ({
     kind: "tally",
     id,
     tally: group[0].task,
     count: group.length,
     isPartial
   }));
+  return merged.sort((first, second) => first.tally.title.localeCompare(second.tally.title));
 }
 
 // Turns sorted tasks into the lines of a list: each section's heading, one line for each person's tallies of a type,

@@ -5,6 +5,7 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
 import { selectRecord } from "../../store/records/recordSelectors";
 import { durationText, momentText, nearDayText, timeText } from "../../utils/dateText";
+import { dotted } from "../../utils/dotted";
 import { isOverdue } from "./taskText";
 
 function dueText(task, today, headingDay) {
@@ -22,12 +23,11 @@ export function useTaskSummary(task, { showsDay = true, underDay, showsOwner, sh
   const prospectName = useSelector((state) => selectRecord(state, "pipelineItems", task.pipelineItemId)?.prospectName);
   const hasChosenDuration = task.dueAt && task.durationMin && task.durationMin !== TASK_DEFAULTS.durationMin;
 
-  const parts = [
+  return dotted(
     showsOwner && ownerName,
     task.dueAt && dueText(task, today, showsDay ? underDay : today),
     hasChosenDuration && durationText(task.durationMin),
     typeName,
     showsProspect && prospectName
-  ];
-  return parts.filter(Boolean).join(" · ");
+  );
 }

@@ -1,1 +1,3 @@
-export default [];
+import NotSavedScreen from "../../screens/trouble/NotSavedScreen";
+
+export default [{ name: "NotSaved", component: NotSavedScreen, options: { title: "Not saved" } }];

@@ -9,3 +9,9 @@ export function selectProspectWithoutNextTask(state, prospectId) {
   const isNextTask = (task) => task.pipelineItemId === prospectId && task.status === "open";
   return selectOwnRecords(state, "tasks").some(isNextTask) ? null : prospect;
 }
+
+// The user's own tallies of the same type and day as `tally`, itself included.
+export function selectTalliesLike(state, { activityTypeId, completedOn }) {
+  const isAlike = (task) => task.isTally && task.completedOn === completedOn && task.activityTypeId === activityTypeId;
+  return selectOwnRecords(state, "tasks").filter(isAlike);
+}
