@@ -29,6 +29,7 @@ async function share({ fileName, mimeType, fill }) {
 
 function sharePdf({ html, fileName }) {
   async function print(file) {
+    // A fixed zoom keeps the phone's text size setting out of the page.
     const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, textZoom: 100 });
     await new File(uri).move(file);
   }

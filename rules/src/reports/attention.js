@@ -21,6 +21,8 @@ export function paceOf({ goals, lastActiveOn, today, workdays }) {
   const onPaceCount = progress.filter(({ isOnPace }) => isOnPace).length;
   const idleWorkdays = idleWorkdaysOf(lastActiveOn, today, workdays);
   const isIdle = idleWorkdays >= IDLE_AFTER_WORKDAYS;
+  // Nearly everyone with five goals trails in one of them, so it takes half.
+  const isBehind = goals.length > 0 && onPaceCount * 2 <= goals.length;
 
   return {
     goalCount: goals.length,
@@ -29,7 +31,8 @@ export function paceOf({ goals, lastActiveOn, today, workdays }) {
     elapsedPercent: meanOf(progress.map(({ elapsedPercent }) => elapsedPercent)),
     idleWorkdays,
     isIdle,
-    needsAttention: isIdle || onPaceCount < goals.length
+    isBehind,
+    needsAttention: isIdle || isBehind
   };
 }
 

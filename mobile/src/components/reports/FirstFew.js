@@ -7,7 +7,9 @@ const MORE_AT_A_TIME = 30;
 
 // The first rows of a long list inside a scrolling page, and a button for more. `noun` is for a screen reader.
 export default function FirstFew({ items, count = 5, noun, children: renderRows }) {
-  const [shownCount, setShownCount] = useState(count);
+  const [wantedCount, setWantedCount] = useState(count);
+  // The button would take as much room as one last row.
+  const shownCount = items.length === wantedCount + 1 ? items.length : wantedCount;
   const hiddenCount = items.length - shownCount;
   const label = hiddenCount > MORE_AT_A_TIME ? `Show ${MORE_AT_A_TIME} more` : `Show all ${numberText(items.length)}`;
 
@@ -18,7 +20,7 @@ export default function FirstFew({ items, count = 5, noun, children: renderRows 
         <Button
           aria-label={`${label} ${noun}`}
           label={label}
-          onPress={() => setShownCount(shownCount + MORE_AT_A_TIME)}
+          onPress={() => setWantedCount(shownCount + MORE_AT_A_TIME)}
           variant="link"
         />
       )}

@@ -1,17 +1,32 @@
+import { daysBetween } from "@fieldpace/rules/days";
 import { goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
-import { dayRangeText } from "../../utils/dateText";
+import { periodText } from "../../utils/reportText";
 import Badge from "../basics/Badge";
 import Touchable from "../basics/Touchable";
 import { STANDING_TONES } from "../goals/standingTones";
 import RowText from "../rows/RowText";
 import FirstFew from "./FirstFew";
 import PercentBar from "./PercentBar";
+
+const isDormant = (goal) => goal.standing === "upcoming" || goal.standing === "archived";
+const monthsLong = (goal) => Math.round(daysBetween(goal.startDate, goal.endDate) / 30);
+
+// The latest week's goals lead, with the same goal of different agents side by side.
+function compareByInterest(one, other) {
+  return (
+    isDormant(one) - isDormant(other) ||
+    monthsLong(one) - monthsLong(other) ||
+    daysBetween(one.startDate, other.startDate) ||
+    one.title.localeCompare(other.title)
+  );
+}
 
 function GoalResult({ goal, showsOwner, isReadOnly }) {
   const navigation = useNavigation();
@@ -22,7 +37,7 @@ function GoalResult({ goal, showsOwner, isReadOnly }) {
   const details = [
     ownerName,
     goalScoreText(goal, goal.actual, currency),
-    dayRangeText(goal.startDate, goal.endDate, today)
+    periodText({ from: goal.startDate, to: goal.endDate }, today)
   ];
 
   return (
@@ -38,10 +53,11 @@ function GoalResult({ goal, showsOwner, isReadOnly }) {
 
 // The goals of a report or a one-on-one sheet, as rows inside a card.
 export default function GoalResults({ goals, ...settings }) {
+  const ordered = useMemo(() => [...goals].sort(compareByInterest), [goals]);
   if (goals.length === 0) return <Text style={textStyles.secondary}>No goals in this period</Text>;
 
   return (
-    <FirstFew items={goals} noun="goals">
+    <FirstFew items={ordered} noun="goals">
       {(shown) => shown.map((goal) => <GoalResult key={goal.id} goal={goal} {...settings} />)}
     </FirstFew>
   );

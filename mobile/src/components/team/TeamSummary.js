@@ -1,4 +1,5 @@
 import { IDLE_AFTER_WORKDAYS } from "@fieldpace/rules/reports/attention";
+import { sumOf } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -12,15 +13,17 @@ import SummaryCard from "../basics/SummaryCard";
 import EmptyState from "../feedback/EmptyState";
 import { sectionOf } from "./teamLines";
 
-function concernsText(agents) {
+function detailsText(agents) {
   const idleCount = agents.filter((agent) => agent.isIdle).length;
-  const aimlessCount = agents.filter((agent) => agent.goalCount === 0).length;
-  const concerns = [
+  const withGoals = agents.filter((agent) => agent.goalCount > 0);
+  const aimlessCount = agents.length - withGoals.length;
+  const details = [
+    withGoals.length > 0 && `Mean attainment ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}%`,
     idleCount > 0 &&
       `${countText(idleCount, "has", "have")} had no activity for ${IDLE_AFTER_WORKDAYS} workdays or more`,
     aimlessCount > 0 && `${countText(aimlessCount, "has", "have")} no running goal`
   ];
-  return concerns.filter(Boolean).join(" · ") || "Each bar is goal attainment; its tick is the time that has passed";
+  return details.filter(Boolean).join(" · ");
 }
 
 export default function TeamSummary({ name, agents }) {
@@ -48,7 +51,7 @@ export default function TeamSummary({ name, agents }) {
       tag={name}
     >
       <Text style={textStyles.summaryTitle}>{`${onPaceCount} of ${countText(agents.length, "agent")} on pace`}</Text>
-      <Text style={textStyles.summaryMeta}>{concernsText(agents)}</Text>
+      <Text style={textStyles.summaryMeta}>{detailsText(agents)}</Text>
     </SummaryCard>
   );
 }

@@ -12,8 +12,8 @@ export function lastActiveText(time, today) {
   return `last active ${daysAgo < 7 ? weekdayText(day) : shortDayText(day, today)}`;
 }
 
-export function paceTone({ goalCount, onPaceCount }) {
+export function paceTone({ goalCount, onPaceCount, isBehind }) {
   if (goalCount === 0) return "neutral";
-  if (onPaceCount === goalCount) return "success";
+  if (!isBehind) return "success";
   return onPaceCount === 0 ? "danger" : "warning";
 }

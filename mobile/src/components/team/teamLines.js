@@ -1,10 +1,10 @@
 import { groupRows } from "@fieldpace/rules/rows";
 
-const SECTION_TITLES = {
-  attention: "Needs attention",
-  onPace: "On pace",
-  noGoals: "No running goals",
-  leaders: "Managers and admins"
+const HEADINGS = {
+  attention: { title: "Needs attention" },
+  onPace: { title: "On pace", note: "in most of their goals" },
+  noGoals: { title: "No running goals" },
+  leaders: { title: "Managers and admins" }
 };
 
 export function sectionOf({ role, needsAttention, goalCount }) {
@@ -13,8 +13,8 @@ export function sectionOf({ role, needsAttention, goalCount }) {
   return goalCount > 0 ? "onPace" : "noGoals";
 }
 
-function underHeading(title, lines) {
-  return lines.length > 0 ? [{ kind: "heading", id: title, title }, ...lines] : [];
+function underHeading(heading, lines) {
+  return lines.length > 0 ? [{ kind: "heading", id: heading.title, ...heading }, ...lines] : [];
 }
 
 // The Team list: the overview's people under their headings, in the server's order, and then those who have left.
@@ -29,7 +29,7 @@ export function teamLines(people, leavers) {
   const sections = groupRows(memberLines, "section");
 
   return [
-    ...Object.entries(SECTION_TITLES).flatMap(([section, title]) => underHeading(title, sections.get(section) ?? [])),
-    ...underHeading("Deactivated", leaverLines)
+    ...Object.entries(HEADINGS).flatMap(([section, heading]) => underHeading(heading, sections.get(section) ?? [])),
+    ...underHeading({ title: "Deactivated" }, leaverLines)
   ];
 }

@@ -11,7 +11,7 @@ import PersonLine from "../../components/team/PersonLine";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
-import { periodText } from "../../utils/reportText";
+import { shortDayText } from "../../utils/dateText";
 
 function Sheet({ agent, onChooseAgent }) {
   const answer = useServerAnswer(`/users/${agent.id}/one-on-one`);
@@ -24,7 +24,10 @@ function Sheet({ agent, onChooseAgent }) {
     <>
       <PinnedBar>
         <Card>
-          <PersonLine detail={answer.data ? `Last week, ${periodText(answer.data)}` : "Last week"} name={agent.name}>
+          <PersonLine
+            detail={answer.data ? `Last week, to ${shortDayText(answer.data.to)}` : "Last week"}
+            name={agent.name}
+          >
             {next !== agent && (
               <Chip label="Next agent" onPress={() => onChooseAgent(next.id)} trailingIcon={ChevronRight} />
             )}

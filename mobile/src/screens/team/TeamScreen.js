@@ -18,7 +18,7 @@ import { selectMyId } from "../../store/session/sessionSlice";
 const kindOf = (line) => line.kind;
 
 function renderLine({ item: line }) {
-  if (line.kind === "heading") return <SectionTitle title={line.title} />;
+  if (line.kind === "heading") return <SectionTitle note={line.note} title={line.title} />;
   return line.kind === "member" ? <MemberCard person={line.person} /> : <LeaverCard user={line.user} />;
 }
 
