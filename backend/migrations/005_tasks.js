@@ -39,7 +39,6 @@ export async function up(knex) {
       where status = 'done' and "deletedAt" is null;
     create index on tasks ("goalId") where "goalId" is not null;
     create index on tasks ("pipelineItemId") where "pipelineItemId" is not null;
-    create index on tasks ("orgId", "deletedAt") where "deletedAt" is not null;
   `);
 }
 

@@ -45,9 +45,16 @@ export async function up(knex) {
       "userId" uuid not null references users,
       primary key ("leaderId", "userId")
     );
+
+    -- For the list of deleted records, and the purge.
+    create index deleted_tasks on tasks ("orgId", "deletedAt") where "deletedAt" is not null;
+    create index deleted_goals on goals ("orgId", "deletedAt") where "deletedAt" is not null;
+    create index deleted_pipeline_items on pipeline_items ("orgId", "deletedAt") where "deletedAt" is not null;
+    create index deleted_production on production ("orgId", "deletedAt") where "deletedAt" is not null;
   `);
 }
 
 export async function down(knex) {
+  await knex.raw("drop index deleted_tasks, deleted_goals, deleted_pipeline_items, deleted_production");
   await knex.raw("drop table past_oversight, removals, edit_keys, activity_log");
 }

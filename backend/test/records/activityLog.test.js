@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addSale, addTask, logOf, MONDAY, THURSDAY, withFirm } from "../support/recordsApi.js";
+import { addGoal, addSale, addTask, logOf, MONDAY, THURSDAY, withFirm } from "../support/recordsApi.js";
 
 let agent, colleague, manager;
 withFirm((firm) => ({ agent, colleague, manager } = firm));
@@ -24,6 +24,13 @@ test("the log lists a record's whole life, newest first", async () => {
   const actions = (await logOf(manager, task)).map((entry) => entry.action);
 
   assert.deepEqual(actions, ["restore", "delete", "edit", "create"]);
+});
+
+test("a new target is logged with the metric that says whether it is money", async () => {
+  const goal = await addGoal(agent, { metric: "productionAmount" });
+  await agent.patch(`/goals/${goal.id}`, { target: 500000 });
+
+  assert.equal((await logOf(agent, goal))[0].changes.metric.to, "productionAmount");
 });
 
 test("a colleague cannot read a task's log", async () => {
