@@ -11,10 +11,10 @@ function pathThrough(points) {
   return `M ${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(" L ")}`;
 }
 
-function FilledLine({ points, baseline }) {
+function FilledLine({ points, baseline, hasRoomForDots }) {
   const last = points[points.length - 1];
   const outline = [{ x: points[0].x, y: baseline }, ...points, { x: last.x, y: baseline }];
-  const dots = points.length <= MOST_DOTS ? points : [last];
+  const dots = hasRoomForDots ? points : [last];
 
   return (
     <>
@@ -48,7 +48,11 @@ export default function LinePlot({ values, lastPosition, highest, ticks, guideEn
           </Path>
         )}
         {values.length > 0 && (
-          <FilledLine points={values.map((value, position) => at(position, value))} baseline={at(0, 0).y} />
+          <FilledLine
+            points={values.map((value, position) => at(position, value))}
+            baseline={at(0, 0).y}
+            hasRoomForDots={lastPosition < MOST_DOTS}
+          />
         )}
       </Canvas>
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
-import { textStyles, tones } from "../../constants/theme";
+import { colors, textStyles, tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
 import { dayRangeText } from "../../utils/dateText";
@@ -15,13 +15,17 @@ function Details({ goal, showsOwner }) {
   const today = useSelector(selectToday);
   const usersById = useSelector(selectUsersById);
   const details = [
-    showsOwner && usersById[goal.ownerId]?.name,
     dayRangeText(goal.startDate, goal.endDate, today),
     goal.repeat && goal.endDate >= today && `repeats ${REPEAT_LABELS[goal.repeat].toLowerCase()}`,
     !showsOwner && goal.createdBy !== goal.ownerId && `set by ${usersById[goal.createdBy]?.name ?? "a manager"}`
   ];
 
-  return <Text style={textStyles.meta}>{details.filter(Boolean).join(" · ")}</Text>;
+  return (
+    <Text style={textStyles.meta}>
+      {showsOwner && <Text style={styles.owner}>{usersById[goal.ownerId]?.name} · </Text>}
+      {details.filter(Boolean).join(" · ")}
+    </Text>
+  );
 }
 
 export default function GoalProgressCard({ goal, showsOwner, isReadOnly }) {
@@ -30,7 +34,7 @@ export default function GoalProgressCard({ goal, showsOwner, isReadOnly }) {
 
   return (
     <Card onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })}>
-      <View>
+      <View style={styles.heading}>
         <View style={styles.line}>
           <Text numberOfLines={2} style={[textStyles.cardTitle, styles.fill]}>
             {goal.title}
@@ -49,6 +53,8 @@ export default function GoalProgressCard({ goal, showsOwner, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  owner: { fontWeight: "700", color: colors.label },
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   fill: { flex: 1 }
 });

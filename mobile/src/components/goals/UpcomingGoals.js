@@ -11,7 +11,7 @@ import Button from "../basics/Button";
 import SectionTitle from "../basics/SectionTitle";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
-import { byUrgency, goalFilters } from "./goalLists";
+import { byUrgency, goalFilters } from "./shelves";
 
 const PAGE_ROWS = 20;
 

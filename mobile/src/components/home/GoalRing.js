@@ -8,16 +8,17 @@ import Touchable from "../basics/Touchable";
 import ProgressRing from "../charts/ProgressRing";
 import { STANDING_TONES } from "../goals/standingTones";
 
+const WIDEST = 150;
+
 function todayNote({ goal, status, stillToday }, currency) {
   if (status === "achieved") return "Achieved";
-  return stillToday > 0 ? `${goalValueText(goal, stillToday, currency)} to do today` : "Done for today";
+  return stillToday > 0 ? `${goalValueText(goal, stillToday, currency)} more today` : "Done for today";
 }
 
 export default function GoalRing({ tracked, isReadOnly }) {
   const navigation = useNavigation();
   const currency = useSelector(selectCurrency);
-  const hasLargeText = useWindowDimensions().fontScale > 1.15;
-
+  const { fontScale } = useWindowDimensions();
   const { goal, actual, percent, elapsedPercent, standing } = tracked;
   const tone = STANDING_TONES[standing];
 
@@ -25,10 +26,10 @@ export default function GoalRing({ tracked, isReadOnly }) {
     <Touchable
       aria-valuetext={STANDING_LABELS[standing]}
       onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })}
-      style={[styles.cell, hasLargeText && styles.wideCell]}
+      style={[styles.cell, { maxWidth: WIDEST * fontScale }]}
     >
       <ProgressRing elapsedPercent={elapsedPercent} percent={percent} tone={tone} />
-      <Text numberOfLines={2} style={[textStyles.strong, styles.title]}>
+      <Text numberOfLines={1} style={[textStyles.strong, styles.title]}>
         {goal.title}
       </Text>
       <Text style={[textStyles.meta, styles.line]}>{goalScoreText(goal, actual, currency)}</Text>
@@ -41,9 +42,8 @@ export default function GoalRing({ tracked, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: "33%", alignItems: "center", gap: 1 },
-  wideCell: { flexBasis: "50%" },
-  title: { maxWidth: "96%", marginTop: 4, textAlign: "center" },
-  line: { maxWidth: "96%", textAlign: "center" },
+  cell: { alignItems: "center", gap: 1, minWidth: 100, paddingHorizontal: 4 },
+  title: { maxWidth: "100%", marginTop: 4, textAlign: "center" },
+  line: { maxWidth: "100%", textAlign: "center" },
   today: { fontWeight: "700" }
 });

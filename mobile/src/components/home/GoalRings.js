@@ -1,34 +1,42 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
-import { countText } from "../../utils/countText";
-import Card from "../basics/Card";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { spacing, surfaces } from "../../constants/theme";
 import SectionTitle from "../basics/SectionTitle";
 import GoalRing from "./GoalRing";
 
-// More would push today's tasks out of sight.
+// Each ring is a canvas of its own, and the Goals tab has the rest.
 const MOST_RINGS = 6;
+const RINGS_IN_SIGHT = 3;
 
+// One row, however many goals there are, so that today's tasks stay in sight.
 export default function GoalRings({ trackedGoals, isReadOnly }) {
   const navigation = useNavigation();
-  const hiddenCount = trackedGoals.length - MOST_RINGS;
+  const shown = trackedGoals.slice(0, MOST_RINGS);
 
   return (
     <>
       <SectionTitle
-        actionLabel="See all"
-        note={hiddenCount > 0 && countText(hiddenCount, "more goal")}
+        actionLabel={trackedGoals.length > RINGS_IN_SIGHT ? `See all ${trackedGoals.length}` : "See all"}
         onAction={() => navigation.navigate("Goals")}
         title="Goals"
       />
-      <Card style={styles.rings}>
-        {trackedGoals.slice(0, MOST_RINGS).map((tracked) => (
-          <GoalRing key={tracked.goal.id} isReadOnly={isReadOnly} tracked={tracked} />
-        ))}
-      </Card>
+      <View style={[surfaces.card, styles.card]}>
+        <ScrollView
+          alwaysBounceHorizontal={false}
+          contentContainerStyle={styles.row}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+        >
+          {shown.map((tracked) => (
+            <GoalRing key={tracked.goal.id} isReadOnly={isReadOnly} tracked={tracked} />
+          ))}
+        </ScrollView>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rings: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, rowGap: 16, paddingHorizontal: 4 }
+  card: { overflow: "hidden" },
+  row: { flexGrow: 1, justifyContent: "space-around", paddingVertical: spacing.card, paddingHorizontal: 4 }
 });

@@ -34,7 +34,7 @@ export default function GoalDetailScreen({ navigation, route }) {
             <AnswerView answer={totals}>{(data) => <GoalPaceCard goal={goal} {...data} />}</AnswerView>
             <LinkedTasks goal={goal} isReadOnly={isReadOnly} />
             <SectionTitle title="Details" />
-            <GoalFacts goal={goal} />
+            <GoalFacts goal={goal} isReadOnly={isReadOnly} />
             <GoalActions canEdit={canEdit} goal={goal} />
           </>
         )}

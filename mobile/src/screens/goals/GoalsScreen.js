@@ -1,22 +1,12 @@
-import Archive from "lucide-react-native/icons/archive";
-import Flag from "lucide-react-native/icons/flag";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import DropdownChip from "../../components/basics/DropdownChip";
 import SegmentedSwitch from "../../components/basics/SegmentedSwitch";
-import EmptyState from "../../components/feedback/EmptyState";
-import LoadingState from "../../components/feedback/LoadingState";
-import { byUrgency, goalFilters } from "../../components/goals/goalLists";
-import GoalProgressCard from "../../components/goals/GoalProgressCard";
-import NoRunningGoals from "../../components/goals/NoRunningGoals";
-import UpcomingGoals from "../../components/goals/UpcomingGoals";
-import ListPage from "../../components/layout/ListPage";
+import GoalList from "../../components/goals/GoalList";
 import PinnedBar from "../../components/layout/PinnedBar";
 import TabPage from "../../components/layout/TabPage";
-import { useRecordList } from "../../hooks/useRecordList";
 import { useViewedUser } from "../../hooks/useViewedUser";
-import { selectToday } from "../../store/clock/clockSlice";
 import { selectOverseenUsers } from "../../store/records/organizationSelectors";
 
 const WHOLE_TEAM = "team";
@@ -25,42 +15,6 @@ const SHELVES = [
   { value: "ended", label: "Ended" },
   { value: "archived", label: "Archived" }
 ];
-const EMPTY_SHELVES = {
-  ended: {
-    icon: Flag,
-    title: "No goal has ended yet",
-    message: "A goal moves here after its last day, reached or not."
-  },
-  archived: {
-    icon: Archive,
-    title: "No archived goals",
-    message: "Archiving a goal sets it aside and keeps its figures."
-  }
-};
-
-// `whose` is { ownerId } or { scope }.
-function GoalList({ whose, shelf, isReadOnly }) {
-  const today = useSelector(selectToday);
-  const list = useRecordList("goals", { ...whose, ...goalFilters(today)[shelf] });
-  const shared = {
-    list,
-    renderItem: ({ item }) => <GoalProgressCard goal={item} isReadOnly={isReadOnly} showsOwner={Boolean(whose.scope)} />
-  };
-  if (shelf !== "running")
-    return <ListPage {...shared} empty={<EmptyState {...EMPTY_SHELVES[shelf]} tone="neutral" />} />;
-
-  // A team's list comes in pages, so it keeps the server's order.
-  return (
-    <ListPage
-      {...shared}
-      data={whose.scope ? list.items : [...list.items].sort(byUrgency)}
-      empty={<NoRunningGoals isReadOnly={isReadOnly} ownerId={whose.ownerId} />}
-      ListFooterComponent={
-        list.hasMore && !list.error ? <LoadingState /> : <UpcomingGoals isReadOnly={isReadOnly} whose={whose} />
-      }
-    />
-  );
-}
 
 export default function GoalsScreen() {
   const { user, isReadOnly } = useViewedUser();

@@ -4,7 +4,7 @@ import NotificationOffer from "../../components/alerts/NotificationOffer";
 import AnswerView from "../../components/feedback/AnswerView";
 import LoadingState from "../../components/feedback/LoadingState";
 import EmptySection from "../../components/goals/EmptySection";
-import { byUrgency, goalFilters } from "../../components/goals/goalLists";
+import { byUrgency, goalFilters } from "../../components/goals/shelves";
 import NoRunningGoals from "../../components/goals/NoRunningGoals";
 import GoalRings from "../../components/home/GoalRings";
 import InviteStep from "../../components/home/InviteStep";
@@ -39,7 +39,7 @@ function Scoreboard({ goals, dayTotals, today }) {
         <GoalRings isReadOnly={isReadOnly} trackedGoals={trackedGoals} />
       ) : (
         <EmptySection list={goals}>
-          <NoRunningGoals isReadOnly={isReadOnly} ownerId={user.id} />
+          <NoRunningGoals icon={null} isReadOnly={isReadOnly} ownerId={user.id} />
         </EmptySection>
       )}
       <InviteStep />
@@ -59,8 +59,8 @@ export default function HomeScreen() {
     <TabPage title="Today">
       <ScrollPage {...refresh}>
         <AnswerView answer={totals}>{(data) => <Scoreboard goals={goals} {...data} />}</AnswerView>
-        <TodaysTasks {...tasks} isReadOnly={isReadOnly} />
         {!isReadOnly && <NotificationOffer />}
+        <TodaysTasks {...tasks} isReadOnly={isReadOnly} />
       </ScrollPage>
     </TabPage>
   );

@@ -7,6 +7,7 @@ import ChipRow from "../../components/basics/ChipRow";
 import SegmentedSwitch from "../../components/basics/SegmentedSwitch";
 import ChipsField from "../../components/forms/ChipsField";
 import DateField from "../../components/forms/DateField";
+import FieldFrame from "../../components/forms/FieldFrame";
 import WholeNumberField from "../../components/forms/WholeNumberField";
 import { useTally } from "../../components/home/useTally";
 import FormPage from "../../components/layout/FormPage";
@@ -46,8 +47,10 @@ export default function LogActivityScreen({ navigation, route }) {
       <ChipsField form={form} label="Activity" name="activityTypeId" options={typeOptions} />
       <WholeNumberField form={form} label="How many" name="count" selectTextOnFocus />
       <SegmentedSwitch onChange={(value) => form.change("count", value)} options={USUAL_COUNTS} value={count} />
-      <DateField form={form} hint={countedNote} label="Day" maximumDay={today} name="day" />
-      <ChipRow onChange={(value) => form.change("day", value)} options={dayOptions} value={day} />
+      <DateField form={form} label="Day" maximumDay={today} name="day" />
+      <FieldFrame hint={countedNote}>
+        <ChipRow onChange={(value) => form.change("day", value)} options={dayOptions} value={day} />
+      </FieldFrame>
     </FormPage>
   );
 }

@@ -1,4 +1,5 @@
 import { countedNoun } from "@fieldpace/rules/goals/goalText";
+import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectActivityTypes, selectUsersById } from "../../../store/records/organizationSelectors";
 import { selectMyId } from "../../../store/session/sessionSlice";
@@ -12,16 +13,26 @@ function whatCounts(goal, activityTypes) {
   return `Every ${countedNoun(goal, 1, activityTypes)}, linked or not`;
 }
 
-export default function GoalFacts({ goal }) {
+// The list of the records behind the actual. No task filter matches a goal for any activity.
+function recordsBehind({ metric, ownerId, activityTypeId, startDate, endDate }) {
+  if (metric !== "activityCount") return { route: "ProductionList", filter: { ownerId, from: startDate, to: endDate } };
+  if (!activityTypeId) return null;
+  return { route: "TaskResults", filter: { ownerId, activityTypeId, completedFrom: startDate, completedTo: endDate } };
+}
+
+export default function GoalFacts({ goal, isReadOnly }) {
+  const navigation = useNavigation();
   const activityTypes = useSelector(selectActivityTypes);
   const usersById = useSelector(selectUsersById);
   const myId = useSelector(selectMyId);
   const nameOf = (id) => (id === myId ? "Me" : usersById[id]?.name);
+  const records = recordsBehind(goal);
+  const onRecords = () => navigation.push(records.route, { title: goal.title, filter: records.filter, isReadOnly });
 
   return (
     <RowGroup>
       <ValueRow label="Goal" value={goal.title} />
-      <ValueRow label="Counts" value={whatCounts(goal, activityTypes)} />
+      <ValueRow label="Counts" onPress={records ? onRecords : undefined} value={whatCounts(goal, activityTypes)} />
       <ValueRow label="Owner" value={nameOf(goal.ownerId)} />
       {goal.createdBy !== goal.ownerId && <ValueRow label="Set by" value={nameOf(goal.createdBy)} />}
       {goal.repeat && <ValueRow label="Repeats" value={REPEAT_LABELS[goal.repeat]} />}

@@ -9,7 +9,8 @@ import LineChart from "../../charts/LineChart";
 
 const DAY_AXES = [
   { upToDays: 7, most: 7, format: "ddd" },
-  { upToDays: 366, most: 4, format: "D MMM" },
+  { upToDays: 150, most: 4, format: "D MMM" },
+  { upToDays: 366, most: 4, format: "MMM" },
   { upToDays: Infinity, most: 3, format: "MMM YYYY" }
 ];
 

@@ -12,7 +12,7 @@ import GoalHistoryChart from "./GoalHistoryChart";
 
 const TILE_PADDING = 20;
 const DIGIT_WIDTH = 9;
-const LEAST_DIGITS = 6;
+const LEAST_DIGITS = 8;
 
 // What is still to do while a goal can be reached, and how it went once it is reached or over.
 function tilesFor(goal, gains, { today, workdays, currency }) {
