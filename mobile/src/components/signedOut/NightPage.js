@@ -17,17 +17,17 @@ export default function NightPage({ title, message, onBack, children }) {
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[styles.disc, styles.upperDisc]} />
       <View style={[styles.disc, styles.lowerDisc]} />
-      {onBack && (
-        <Touchable aria-label="Back to sign in" onPress={() => onBack()} style={[surfaces.iconTarget, styles.back]}>
-          <ArrowLeft color={colors.onDark} size={24} />
-        </Touchable>
-      )}
       <KeyboardAwareScrollView
         bottomOffset={ROOM_UNDER_FIELD}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
         keyboardShouldPersistTaps="handled"
       >
         <View style={styles.wordmark}>
+          {onBack && (
+            <Touchable aria-label="Back to sign in" onPress={() => onBack()} style={[surfaces.iconTarget, styles.back]}>
+              <ArrowLeft color={colors.onDark} size={24} />
+            </Touchable>
+          )}
           <Image source={ringLogo} style={styles.logo} />
           <Text allowFontScaling={false} style={styles.appName}>
             Fieldpace
@@ -50,9 +50,9 @@ const styles = StyleSheet.create({
   disc: { position: "absolute", width: 310, height: 310, borderRadius: radii.pill, backgroundColor: colors.nightGlow },
   upperDisc: { top: -130, left: -110 },
   lowerDisc: { right: -130, bottom: -110, opacity: 0.75 },
-  back: { marginLeft: 6 },
+  back: { position: "absolute", left: 0 },
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 20, padding: spacing.gutter },
-  wordmark: { flexDirection: "row", alignItems: "center", gap: 2 },
+  wordmark: { flexDirection: "row", alignSelf: "stretch", alignItems: "center", justifyContent: "center", gap: 2 },
   logo: { width: 54, height: 54 },
   appName: { fontSize: 30, fontWeight: "800", color: colors.onDark },
   heading: { gap: 6, maxWidth: 340 },

@@ -17,7 +17,7 @@ import { revokeInvite } from "../../store/accounts/adminThunks";
 import { selectTeamsToInviteTo } from "../../store/accounts/memberSelectors";
 import { selectMe, selectOrganization } from "../../store/records/organizationSelectors";
 
-const HOW_CODES_WORK = `A code lets one person sign up, within ${INVITE_DAYS} days.`;
+const HOW_CODES_WORK = `Each code lets one person join your organization, and lasts ${INVITE_DAYS} days.`;
 
 export default function InvitesScreen() {
   const organization = useSelector(selectOrganization);
