@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
+import { insertImportedProspects } from "../../src/service/pipeline/importProspects.js";
+import { writeAsUser } from "../../src/service/records/writes.js";
 import { bodyOf } from "../support/firm.js";
 import { itemsOf, makePipelineFirm, MONDAY, startPipelineApi, TUESDAY, WEDNESDAY } from "./pipelineFirm.js";
 
@@ -80,6 +82,18 @@ test("a deleted prospect's history is not listed", async () => {
   await firm.agent.delete(`/pipeline-items/${prospect.id}`);
 
   assert.deepEqual(await historyOf(prospect), []);
+});
+
+test("of imported prospects, only the open ones start a history", async () => {
+  const { New, Won, Lost } = firm.stages;
+  const rows = [New, Won, Lost].map((stage) => ({ prospectName: "Kim", ownerId: firm.agent.id, stageId: stage.id }));
+  await writeAsUser(api.context, firm.agent, (write) => insertImportedProspects(write, rows, [New, Won, Lost]));
+
+  assert.equal((await itemsOf(firm.agent, "/pipeline-items", { search: "kim" })).length, 3);
+  assert.deepEqual(
+    (await itemsOf(firm.agent, "/stage-changes")).map((move) => move.toStageId),
+    [New.id]
+  );
 });
 
 test("another organization's stage is refused", async () => {

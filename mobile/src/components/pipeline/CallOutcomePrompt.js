@@ -15,6 +15,9 @@ export default function CallOutcomePrompt() {
   const dispatch = useDispatch();
   const { haptics } = useDevice();
   const call = useSelector(selectCallToLog);
+  // A call from before the app started is over, however far its dialling had got.
+  const [callAtStart] = useState(call);
+  const isAsking = call && (!call.isDialling || call === callAtStart);
   const [prospectToBook, setProspectToBook] = useState(null);
   const [prospectToFollow, setProspectToFollow] = useState(null);
 
@@ -39,7 +42,7 @@ export default function CallOutcomePrompt() {
 
   return (
     <>
-      {call && (
+      {isAsking && (
         <Dialog message={call.prospect.prospectName} onClose={onDismiss} title="How did the call go?">
           {Object.entries(OUTCOMES).map(([outcome, { label, icon }]) => (
             <Button key={outcome} icon={icon} label={label} onPress={() => onAnswer(outcome)} variant="option" />

@@ -3,6 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileUp from "lucide-react-native/icons/file-up";
 import Funnel from "lucide-react-native/icons/funnel";
 import SearchX from "lucide-react-native/icons/search-x";
+import { StyleSheet } from "react-native";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import Button from "../basics/Button";
 import EmptyState from "../feedback/EmptyState";
@@ -52,8 +53,13 @@ export default function EmptyPipeline({ filter: { ownerId, search, stageId, atte
         icon={FileUp}
         label="Import from a spreadsheet"
         onPress={() => navigation.navigate("ImportProspects")}
+        style={styles.import}
         variant="link"
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  import: { alignSelf: "center", marginTop: -20 }
+});

@@ -1,14 +1,9 @@
+import { QUIET_AFTER_DAYS } from "@fieldpace/rules/pipeline/nextStep";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, Text, View } from "react-native";
-import { useSelector } from "react-redux";
 import { colors, sizes, spacing, textStyles } from "../../constants/theme";
-import { useViewedUser } from "../../hooks/useViewedUser";
-import { selectOverseenUsers } from "../../store/records/organizationSelectors";
 import DropdownChip from "../basics/DropdownChip";
 import Touchable from "../basics/Touchable";
-import { QUIET_AFTER_DAYS } from "@fieldpace/rules/pipeline/nextStep";
-
-export const WHOLE_TEAM = "team";
 
 const ATTENTION_OPTIONS = [
   { value: null, label: "Any status" },
@@ -16,24 +11,13 @@ const ATTENTION_OPTIONS = [
   { value: "quiet", label: "Gone quiet", detail: `No contact for ${QUIET_AFTER_DAYS} days or more` }
 ];
 
-function ownerOptions(me, overseen) {
-  return [
-    { value: me.id, label: "Mine" },
-    { value: WHOLE_TEAM, label: me.role === "admin" ? "Everyone" : "My team" },
-    ...overseen.map((user) => ({ value: user.id, label: user.name, detail: user.active ? undefined : "Deactivated" }))
-  ];
-}
-
-export default function PipelineFilters({ owner, attention, onChange, onOpenProduction }) {
-  const { user, isReadOnly } = useViewedUser();
-  const overseen = useSelector(selectOverseenUsers);
-
+export default function PipelineFilters({ owner, ownerOptions, attention, onChange, onOpenProduction }) {
   return (
     <View style={styles.row}>
-      {!isReadOnly && overseen.length > 0 && (
+      {ownerOptions.length > 0 && (
         <DropdownChip
           onChange={(value) => onChange({ owner: value })}
-          options={ownerOptions(user, overseen)}
+          options={ownerOptions}
           title="Owner"
           value={owner}
         />

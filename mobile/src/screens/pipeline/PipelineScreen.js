@@ -9,14 +9,15 @@ import ListPage from "../../components/layout/ListPage";
 import PinnedBar from "../../components/layout/PinnedBar";
 import TabPage from "../../components/layout/TabPage";
 import EmptyPipeline from "../../components/pipeline/EmptyPipeline";
-import PipelineFilters, { WHOLE_TEAM } from "../../components/pipeline/PipelineFilters";
+import PipelineFilters from "../../components/pipeline/PipelineFilters";
 import ProspectRow from "../../components/pipeline/ProspectRow";
+import { stageOptions } from "../../components/pipeline/stageOptions";
+import { useOwnerOptions, WHOLE_TEAM } from "../../components/pipeline/useOwnerOptions";
 import { useProspects } from "../../components/pipeline/useProspects";
 import { useSettledText } from "../../hooks/useSettledText";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { stageLines } from "../../store/pipeline/stageLines";
 import { selectCurrency, selectStages } from "../../store/records/organizationSelectors";
-import { stageOptions } from "../../components/pipeline/stageOptions";
 
 const NO_FILTERS = { stageId: null, attention: null };
 const ALL_STAGES = { value: null, label: "All" };
@@ -29,8 +30,13 @@ export default function PipelineScreen() {
   const stages = useSelector(selectStages);
   const currency = useSelector(selectCurrency);
   const [typed, setTyped] = useState("");
-  const [{ owner, stageId, attention }, setChoices] = useState({ owner: user.id, ...NO_FILTERS });
-  const choose = (changes) => setChoices((choices) => ({ ...choices, ...changes }));
+  const [choices, setChoices] = useState({ owner: user.id, ...NO_FILTERS });
+  const choose = (changes) => setChoices({ ...choices, ...changes });
+  const { stageId, attention } = choices;
+
+  // The chosen agent or team may have passed to another manager since.
+  const ownerOptions = useOwnerOptions();
+  const owner = ownerOptions.some((option) => option.value === choices.owner) ? choices.owner : user.id;
 
   const search = useSettledText(typed.trim());
   const owners = owner === WHOLE_TEAM ? { scope: "team" } : { ownerId: owner };
@@ -73,6 +79,7 @@ export default function PipelineScreen() {
             onChange={choose}
             onOpenProduction={() => navigation.navigate("ProductionList", { filter: owners, isReadOnly })}
             owner={owner}
+            ownerOptions={ownerOptions}
           />
         }
         list={list}

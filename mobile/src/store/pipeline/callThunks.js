@@ -12,7 +12,7 @@ import { selectTasksOfProspect } from "./prospectSelectors";
 const CALL_SETTING = "callToLog";
 const PLAIN_TITLES = { call: "Call", meeting: "Meeting" };
 
-// { prospect, calledAt } from dialling until the user has said how the call went.
+// { prospect, calledAt, isDialling } from dialling until the user has said how the call went.
 export function selectCallToLog(state) {
   return selectPhoneSetting(state, CALL_SETTING);
 }
@@ -24,13 +24,15 @@ export function setCallToLog(call) {
 // Resolves with false when the phone did not dial: it has no dialler, or the user answered iOS's question with Cancel.
 export function callProspect({ id, ownerId, prospectName, phone }) {
   return async (dispatch, getState, { device }) => {
-    const calledAt = dispatch(readClock());
+    const call = { prospect: { id, ownerId, prospectName }, calledAt: dispatch(readClock()) };
+    await dispatch(setCallToLog({ ...call, isDialling: true }));
     try {
       await device.links.open(callLink(phone));
     } catch {
+      dispatch(setCallToLog(null));
       return false;
     }
-    await dispatch(setCallToLog({ prospect: { id, ownerId, prospectName }, calledAt }));
+    dispatch(setCallToLog(call));
     return true;
   };
 }

@@ -1,0 +1,18 @@
+import { addProspect, confirmWin, moveTo, openPipeline, savedOn } from "../pipeline/pipelineSteps";
+import { newFirm } from "../support/newFirm";
+
+test("winning a prospect and recording the sale takes 4 taps from Pipeline", async () => {
+  const firm = await newFirm();
+  const prospect = await addProspect(firm);
+  const phone = await openPipeline(firm.agent);
+  phone.taps = 0;
+
+  await phone.tap("Harbor Dental");
+  await moveTo(phone, "Won");
+  await confirmWin(phone);
+
+  expect(phone.taps).toBe(4);
+  expect(await savedOn(phone, firm.agent, "/production")).toMatchObject([
+    { pipelineItemId: prospect.id, amount: 250000 }
+  ]);
+});
