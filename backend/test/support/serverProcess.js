@@ -25,5 +25,5 @@ export async function startServerProcess(env) {
   }
 
   const { port } = await logged("Listening");
-  return { url: `http://${env.HOST}:${port}`, logged, exitCode, kill: (signal) => child.kill(signal) };
+  return { url: `http://${env.HOST}:${port}`, pid: child.pid, logged, exitCode, kill: (signal) => child.kill(signal) };
 }
