@@ -91,6 +91,15 @@ test("an edit from a phone whose clock is a day fast loses to one made five minu
   assert.deepEqual([status, body.title], [200, "Manager's"]);
 });
 
+test("a new edit wins on a server whose clock is behind the one that took the last edit", async () => {
+  const task = await addTask(agent, { updatedAt: THURSDAY });
+  clock.time = "2027-01-07T14:59:58.000Z";
+
+  const { status, body } = await edit(agent, task, "2027-01-07T15:00:01.000Z", { title: "Corrected" });
+
+  assert.deepEqual([status, body.title], [200, "Corrected"]);
+});
+
 test("fields that belong together lose together", async () => {
   const goal = await addGoal(agent);
   await agent.patch(`/goals/${goal.id}`, { endDate: "2027-01-05", updatedAt: WEDNESDAY });

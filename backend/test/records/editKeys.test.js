@@ -78,6 +78,14 @@ test("a key reused for another record is refused rather than taken as done", asy
   assert.equal((await agent.patch(`/tasks/${second.id}`, { title: "Two" }, key)).status, 400);
 });
 
+test("an edit's key reused for a delete is refused rather than taken as done", async () => {
+  const task = await addTask(agent);
+  const key = newKey();
+  await agent.patch(`/tasks/${task.id}`, { title: "Renamed" }, key);
+
+  assert.equal((await agent.delete(`/tasks/${task.id}`, undefined, key)).status, 400);
+});
+
 test("a key that is no UUID is refused", async () => {
   const { status, body } = await agent.post("/tasks", { title: "Send forms" }, { "Idempotency-Key": "7" });
 

@@ -82,6 +82,16 @@ test("a manager's phone is told when an agent's record passes out of their sight
   assert.equal((await pull(manager, cursor)).lostSight, true);
 });
 
+test("a manager's phone is told so too when the record had left that agent once before", async () => {
+  const sale = await addSale(agent);
+  await agent.delete(`/production/${sale.id}`);
+  await agent.post(`/production/${sale.id}/restore`);
+  const { cursor } = await pull(manager);
+  await admin.patch(`/production/${sale.id}`, { ownerId: admin.id });
+
+  assert.equal((await pull(manager, cursor)).lostSight, true);
+});
+
 test("a record that passes between a manager's own agents stays in their sight", async () => {
   const sale = await addSale(agent);
   const { cursor } = await pull(manager);

@@ -3,6 +3,10 @@ export async function findOutcome(db, userId, key) {
   return row?.outcome;
 }
 
+export function findOutcomeByEmail(db, email, key) {
+  return findOutcome(db, db("users").where({ email }).select("id"), key);
+}
+
 // False when the key already has an outcome, which then stands.
 export async function insertOutcome(db, { userId, key, outcome, createdAt }) {
   const { rowCount } = await db("edit_keys")

@@ -1,7 +1,7 @@
 export function upsertRemovals(db, removals) {
   return db.raw(
     `insert into removals select * from json_populate_recordset(null::removals, ?)
-     on conflict ("recordId", collection, "userId") do update set seq = excluded.seq`,
+     on conflict ("recordId", collection, "userId") do update set seq = excluded.seq, "newOwnerId" = excluded."newOwnerId"`,
     [JSON.stringify(removals)]
   );
 }

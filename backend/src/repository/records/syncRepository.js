@@ -86,8 +86,12 @@ const PULL = `
     json_build_object(${REMOVABLE.map(removedEntry).join(", ")})::text as "removedJson"
   from page`;
 
+// Restoring a dump makes the table anew, under another object id, and so changes the epoch with no further step.
 export function findCounter(db, orgId) {
-  return db("sync_counters").where({ orgId }).first("epoch", "value").options({ name: "find_counter" });
+  return db("sync_counters")
+    .where({ orgId })
+    .first(db.raw("concat(epoch, '-', tableoid) as epoch"), "value")
+    .options({ name: "find_counter" });
 }
 
 // Up to `limit` changes after `since`, as JSON text, and the `last` counter value that they cover.

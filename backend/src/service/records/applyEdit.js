@@ -1,4 +1,3 @@
-import { findRowInAnyOrganization } from "../../repository/records/recordRepository.js";
 import { forbidden, notFound, parseInput } from "../errors.js";
 import { settleConflicts, timeOfField, withChanges } from "./conflicts.js";
 import { logVersions } from "./logEntries.js";
@@ -11,11 +10,6 @@ import { insertRecords, newRecord, saveVersions } from "./saveRecords.js";
 
 export function recordNotFound(resource) {
   return notFound(`This ${resource.noun} does not exist, or is no longer yours to see`);
-}
-
-// Another organization's record is found too, so that its id is refused rather than created again.
-function findRecord(write, resource, id) {
-  return findRowInAnyOrganization(write.trx, resource.collection, id);
 }
 
 function requireEditable({ user, now }, resource, record, changes = {}) {
@@ -62,10 +56,9 @@ async function change(write, resource, action, before, changes) {
 }
 
 // Creating a record that exists is an edit of it: two phones may both record the same win.
-export async function applyCreate(write, resource, id, changes) {
-  const existing = await findRecord(write, resource, id);
-  const isIdTaken = existing && !(await resource.vacateId?.(write, existing));
-  if (isIdTaken) return change(write, resource, "edit", existing, changes);
+export async function applyCreate(write, resource, { id, before, changes }) {
+  const isIdTaken = before && !(await resource.vacateId?.(write, before));
+  if (isIdTaken) return change(write, resource, "edit", before, changes);
 
   const record = newRecord(write, { ...resource.defaults, ownerId: write.user.id, ...changes, id });
   const after = await validateAndPrepare(write, resource, { before: null, after: record, changes });
@@ -74,16 +67,15 @@ export async function applyCreate(write, resource, id, changes) {
   return "created";
 }
 
-export async function applyChanges(write, resource, id, changes) {
-  return change(write, resource, "edit", await findRecord(write, resource, id), changes);
+export function applyChanges(write, resource, { before, changes }) {
+  return change(write, resource, "edit", before, changes);
 }
 
-export async function applyRestore(write, resource, id) {
-  return change(write, resource, "restore", await findRecord(write, resource, id), {});
+export function applyRestore(write, resource, { before }) {
+  return change(write, resource, "restore", before, {});
 }
 
-export async function applyDelete(write, resource, id) {
-  const before = await findRecord(write, resource, id);
+export async function applyDelete(write, resource, { before }) {
   requireEditable(write, resource, before);
 
   if (write.at < before.updatedAt) {

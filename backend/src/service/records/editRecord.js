@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { editEnvelope } from "@fieldpace/rules/validation/records";
-import { findRow } from "../../repository/records/recordRepository.js";
+import { findRow, findRowInAnyOrganization } from "../../repository/records/recordRepository.js";
 import { ApiError, parseInput } from "../errors.js";
 import { applyChanges, applyCreate, applyDelete, applyRestore, recordNotFound } from "./applyEdit.js";
 import { writeOnce } from "./writes.js";
@@ -27,6 +27,8 @@ import { writeOnce } from "./writes.js";
  * An edit is { id, updatedAt, editKey, changes }, as the request gave them.
  */
 
+const ACTIONS = { create: applyCreate, edit: applyChanges, delete: applyDelete, restore: applyRestore };
+
 async function findVisibleRow({ db }, user, resource, id) {
   const row = await findRow(db, resource.collection, user.orgId, id);
   return row && resource.canSee(user, row) ? row : null;
@@ -36,15 +38,23 @@ function recordDeleted(resource) {
   return new ApiError(404, "deleted", `This ${resource.noun} has been deleted`);
 }
 
-async function runEdit(context, user, resource, edit, apply) {
+// A phone whose clock is fast must not win every conflict until the world catches up, so no edit is later than now.
+// But now is never before the stored version, which a server with a slightly faster clock may have dated.
+function timeOfEdit(write, before, updatedAt) {
+  const now = before && before.updatedAt > write.now ? before.updatedAt : write.now;
+  return updatedAt && updatedAt < now ? updatedAt : now;
+}
+
+async function runEdit(context, user, resource, action, edit) {
   const { id: givenId, updatedAt, editKey } = parseInput(editEnvelope, edit);
-  const subject = `${resource.collection}/${givenId ?? "new"}`;
+  const subject = `${action} ${resource.collection}/${givenId ?? "new"}`;
 
   const { id, verdict } = await writeOnce(context, user, { editKey, subject }, async (write) => {
-    // A phone whose clock is fast must not win every conflict until the world catches up.
-    const at = updatedAt && updatedAt < write.now ? updatedAt : write.now;
     const id = givenId ?? randomUUID();
-    return { id, verdict: await apply({ ...write, at }, id) };
+    // Another organization's record is found too, so that its id is refused rather than created again.
+    const before = await findRowInAnyOrganization(write.trx, resource.collection, id);
+    const at = timeOfEdit(write, before, updatedAt);
+    return { id, verdict: await ACTIONS[action]({ ...write, at }, resource, { id, before, changes: edit.changes }) };
   });
   if (verdict === "deletedSince") throw recordDeleted(resource);
 
@@ -67,18 +77,18 @@ export async function readRecord(context, user, resource, givenId) {
 
 export function createRecord(context, user, resource, edit) {
   const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
-  return runEdit(context, user, resource, edit, (write, id) => applyCreate(write, resource, id, changes));
+  return runEdit(context, user, resource, "create", { ...edit, changes });
 }
 
 export function editRecord(context, user, resource, edit) {
   const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
-  return runEdit(context, user, resource, edit, (write, id) => applyChanges(write, resource, id, changes));
+  return runEdit(context, user, resource, "edit", { ...edit, changes });
 }
 
 export function deleteRecord(context, user, resource, edit) {
-  return runEdit(context, user, resource, edit, (write, id) => applyDelete(write, resource, id));
+  return runEdit(context, user, resource, "delete", edit);
 }
 
 export function restoreRecord(context, user, resource, edit) {
-  return runEdit(context, user, resource, edit, (write, id) => applyRestore(write, resource, id));
+  return runEdit(context, user, resource, "restore", edit);
 }

@@ -26,7 +26,7 @@ function answerWith({ subject, result, refusal }, askedSubject) {
 
 /**
  * As `writeAsUser`, but a write whose key this user has sent before changes nothing: it gets the first one's result
- * or refusal. `subject` names what is being written. The result is stored, so it should hold ids and counts only.
+ * or refusal. `subject` names what is being written. The result is stored, so it must hold nothing private.
  */
 export async function writeOnce(context, user, { editKey, subject }, work) {
   if (!editKey) return writeAsUser(context, user, work);
