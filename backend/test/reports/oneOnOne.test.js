@@ -92,15 +92,20 @@ test("production is last week's alone", async () => {
 
 test("the sheet lists the prospects that have gone quiet", async () => {
   const firm = await newFirm();
-  const today = clock.time;
-  await walkProspect(firm.agent, [firm.stages.New], today);
-  clock.time = LONG_AGO;
+  await walkProspect(firm.agent, [firm.stages.New], clock.time);
   const forgotten = await walkProspect(firm.agent, [firm.stages.New], LONG_AGO);
-  clock.time = today;
 
   const { quietProspects } = await sheetOf(firm);
   assert.deepEqual(
-    quietProspects.map(({ id, quietDays }) => [id, quietDays]),
+    quietProspects.items.map(({ id, quietDays }) => [id, quietDays]),
     [[forgotten.id, 35]]
   );
+});
+
+test("a long list of quiet prospects is cut short but counted whole", async () => {
+  const firm = await newFirm();
+  await Promise.all(Array.from({ length: 25 }, () => walkProspect(firm.agent, [firm.stages.New], LONG_AGO)));
+
+  const { count, items } = (await sheetOf(firm)).quietProspects;
+  assert.deepEqual([count, items.length], [25, 24]);
 });

@@ -10,9 +10,9 @@ async function sharePdf({ html }) {
   document.body.append(frame);
 }
 
-async function shareFile({ text, fileName, mimeType }) {
+async function shareFile({ bytes, fileName, mimeType }) {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);

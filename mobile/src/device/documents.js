@@ -36,8 +36,8 @@ function sharePdf({ html, fileName }) {
   return share({ fileName, mimeType: "application/pdf", fill: print });
 }
 
-function shareFile({ text, fileName, mimeType }) {
-  return share({ fileName, mimeType, fill: (file) => file.write(text) });
+function shareFile({ bytes, fileName, mimeType }) {
+  return share({ fileName, mimeType, fill: (file) => file.write(bytes) });
 }
 
 export default { sharePdf, shareFile, clear };

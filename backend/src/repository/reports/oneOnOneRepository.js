@@ -1,4 +1,8 @@
 import { OWNERS_TODAY_SQL } from "../goals/goalSql.js";
+import { quietProspectsOf } from "../pipeline/prospectListRepository.js";
+
+// A whole import goes quiet on the same day, and nobody reviews thousands.
+const MOST_QUIET_PROSPECTS = 24;
 
 // Someone with no team is compared with the other agents who have none.
 const REVIEWED_PERSON_SQL = `
@@ -38,4 +42,15 @@ export async function findReviewedPerson(db, userId, now) {
 export async function findCommitments(db, userId, from) {
   const { rows } = await db.raw(COMMITMENTS_SQL, { userId, from });
   return rows;
+}
+
+// How many there are, and those that have been quiet the longest.
+export async function findQuietProspects(db, userId, now) {
+  const quiet = () => db.from(quietProspectsOf(db, userId, now).clearOrder().as("quiet"));
+  const { count } = await quiet().count().first();
+  const items = await quiet()
+    .select("id", "prospectName", "stageId", "expectedValue", "quietDays")
+    .orderBy([{ column: "quietDays", order: "desc" }, { column: "expectedValue", order: "desc" }, "id"])
+    .limit(MOST_QUIET_PROSPECTS);
+  return { count, items };
 }

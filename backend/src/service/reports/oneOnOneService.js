@@ -1,7 +1,10 @@
 import { periodAround, shiftPeriod } from "@fieldpace/rules/periods";
 import { oneOnOneParams } from "@fieldpace/rules/validation/report";
-import { quietProspectsOf } from "../../repository/pipeline/prospectListRepository.js";
-import { findCommitments, findReviewedPerson } from "../../repository/reports/oneOnOneRepository.js";
+import {
+  findCommitments,
+  findQuietProspects,
+  findReviewedPerson
+} from "../../repository/reports/oneOnOneRepository.js";
 import { forbidden, parseInput } from "../errors.js";
 import { buildReport } from "./buildReport.js";
 
@@ -32,6 +35,6 @@ export async function readOneOnOne(context, user, params) {
     calls: own.calls,
     callsPerMeeting: { own: callsPerMeeting(own.calls), team: callsPerMeeting(team.calls) },
     production: own.production,
-    quietProspects: await quietProspectsOf(db, userId, now())
+    quietProspects: await findQuietProspects(db, userId, now())
   };
 }

@@ -2,7 +2,8 @@ import { briefMoneyText } from "@fieldpace/rules/money";
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectCurrency, selectStagesById } from "../../store/records/organizationSelectors";
-import Badge from "../basics/Badge";
+import { dotted } from "../../utils/dotted";
+import StandingBadge from "../pipeline/StandingBadge";
 import FirstFew from "../reports/FirstFew";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
@@ -15,13 +16,11 @@ export default function QuietProspects({ prospects }) {
   const rowOf = ({ id, prospectName, stageId, expectedValue, quietDays }) => (
     <MenuRow
       key={id}
-      detail={[stagesById[stageId]?.name, expectedValue && briefMoneyText(expectedValue, currency)]
-        .filter(Boolean)
-        .join(" · ")}
+      detail={dotted(stagesById[stageId]?.name, expectedValue > 0 && briefMoneyText(expectedValue, currency))}
       isAction
       onPress={() => navigation.navigate("ProspectDetail", { id, isReadOnly: true })}
       title={prospectName}
-      trailing={<Badge label={`Quiet for ${quietDays} days`} tone="danger" />}
+      trailing={<StandingBadge standing={{ kind: "quiet", days: quietDays }} />}
     />
   );
 

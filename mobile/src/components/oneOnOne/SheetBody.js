@@ -30,7 +30,7 @@ export default function SheetBody({ agent, answer: { data, revision, fetchedAt }
   const { isSharing, share } = useSharing();
   const [isAdding, setIsAdding] = useState(false);
   const { reviewed, ahead } = splitCommitments(sheet.commitments, sheet.to);
-  const quietCount = sheet.quietProspects.length;
+  const quietCount = sheet.quietProspects.count;
 
   return (
     <>
@@ -44,7 +44,7 @@ export default function SheetBody({ agent, answer: { data, revision, fetchedAt }
       <WeekResults sheet={sheet} />
 
       <SectionTitle note={quietCount > 0 && countText(quietCount, "prospect")} title="Gone quiet" />
-      <QuietProspects prospects={sheet.quietProspects} />
+      <QuietProspects prospects={sheet.quietProspects.items} />
       {quietCount === 0 && <Nothing>No prospect has gone quiet</Nothing>}
 
       {ahead.length > 0 && <SectionTitle title="Agreed for next time" />}

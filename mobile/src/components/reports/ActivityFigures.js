@@ -1,6 +1,7 @@
 import { numberText } from "@fieldpace/rules/money";
 import { sumOf } from "@fieldpace/rules/rows";
 import { countText } from "../../utils/countText";
+import { dotted } from "../../utils/dotted";
 import { changeText, outOfText, shareText } from "../../utils/reportText";
 import FigureTile from "../basics/FigureTile";
 import RankedBars from "./RankedBars";
@@ -8,7 +9,7 @@ import ReportCard from "./ReportCard";
 
 export default function ActivityFigures({ report: { activity, tasks, previous }, onOpenTasks }) {
   const total = sumOf(activity, "count");
-  const captions = [countText(total, "activity", "activities"), changeText(total, previous.activity, previous)];
+  const caption = dotted(countText(total, "activity", "activities"), changeText(total, previous.activity, previous));
   const rows = activity.map(({ activityTypeId, name, count }) => ({
     id: activityTypeId,
     label: name,
@@ -18,7 +19,7 @@ export default function ActivityFigures({ report: { activity, tasks, previous },
   }));
 
   return (
-    <ReportCard caption={captions.filter(Boolean).join(" · ")} title="Activity">
+    <ReportCard caption={caption} title="Activity">
       <RankedBars rows={rows} />
       <FigureTile
         label="Tasks completed, of those due"

@@ -1,13 +1,13 @@
 import { numberText } from "@fieldpace/rules/money";
 import { outOfText, percentOf, shareText } from "../../utils/reportText";
-import BarRow from "../rows/BarRow";
+import FigureBar from "./FigureBar";
 import ReportCard from "./ReportCard";
 
 export default function ConversionFigures({ conversion }) {
   return (
     <ReportCard caption="Of the prospects that reached a stage, how many moved on" title="Conversion by stage">
       {conversion.map(({ stageId, name, reached, advanced }) => (
-        <BarRow
+        <FigureBar
           key={stageId}
           aria-label={`${name}: ${outOfText(advanced, reached)} moved on`}
           label={name}

@@ -7,6 +7,7 @@ import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
+import { dotted } from "../../utils/dotted";
 import { periodText } from "../../utils/reportText";
 import Badge from "../basics/Badge";
 import Touchable from "../basics/Touchable";
@@ -34,16 +35,13 @@ function GoalResult({ goal, showsOwner, isReadOnly }) {
   const currency = useSelector(selectCurrency);
   const ownerName = useSelector((state) => showsOwner && selectUsersById(state)[goal.ownerId]?.name);
   const tone = STANDING_TONES[goal.standing];
-  const details = [
-    ownerName,
-    goalScoreText(goal, goal.actual, currency),
-    periodText({ from: goal.startDate, to: goal.endDate }, today)
-  ];
+  const dates = periodText({ from: goal.startDate, to: goal.endDate }, today);
+  const detail = dotted(ownerName, goalScoreText(goal, goal.actual, currency), dates);
 
   return (
     <Touchable onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })} style={styles.result}>
       <View style={styles.top}>
-        <RowText detail={details.filter(Boolean).join(" · ")} numberOfLines={2} title={goal.title} />
+        <RowText detail={detail} numberOfLines={2} title={goal.title} />
         <Badge label={STANDING_LABELS[goal.standing]} tone={tone} />
       </View>
       <PercentBar elapsedPercent={goal.elapsedPercent} percent={goal.percent} tone={tone} />

@@ -6,7 +6,6 @@ import { selectToday } from "../../store/clock/clockSlice";
 import Badge from "../basics/Badge";
 import Card from "../basics/Card";
 import PercentBar from "../reports/PercentBar";
-import { ROLE_TEXTS } from "../settings/roles";
 import PersonLine from "./PersonLine";
 import { lastActiveText, paceTone } from "./paceText";
 
@@ -19,7 +18,7 @@ export default function MemberCard({ person }) {
 
   return (
     <Card onPress={() => navigation.navigate("AgentView", { userId })}>
-      <PersonLine detail={`${ROLE_TEXTS[role].label} · ${lastActiveText(person.lastActiveAt, today)}`} name={name}>
+      <PersonLine detail={lastActiveText(person, today)} name={name}>
         <Badge label={goalCount > 0 ? `${onPaceCount} of ${goalCount} on pace` : "No goals"} tone={tone} />
       </PersonLine>
       {goalCount > 0 && <PercentBar elapsedPercent={person.elapsedPercent} percent={person.attainment} tone={tone} />}

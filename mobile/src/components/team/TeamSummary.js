@@ -8,6 +8,7 @@ import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
 import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import { countText } from "../../utils/countText";
+import { dotted } from "../../utils/dotted";
 import Button from "../basics/Button";
 import SummaryCard from "../basics/SummaryCard";
 import EmptyState from "../feedback/EmptyState";
@@ -17,13 +18,12 @@ function detailsText(agents) {
   const idleCount = agents.filter((agent) => agent.isIdle).length;
   const withGoals = agents.filter((agent) => agent.goalCount > 0);
   const aimlessCount = agents.length - withGoals.length;
-  const details = [
+  return dotted(
     withGoals.length > 0 && `Mean attainment ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}%`,
     idleCount > 0 &&
       `${countText(idleCount, "has", "have")} had no activity for ${IDLE_AFTER_WORKDAYS} workdays or more`,
     aimlessCount > 0 && `${countText(aimlessCount, "has", "have")} no running goal`
-  ];
-  return details.filter(Boolean).join(" · ");
+  );
 }
 
 export default function TeamSummary({ name, agents }) {

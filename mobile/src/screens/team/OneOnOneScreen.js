@@ -1,4 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 import Card from "../../components/basics/Card";
 import Chip from "../../components/basics/Chip";
@@ -13,9 +14,13 @@ import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import { shortDayText } from "../../utils/dateText";
 
+const NARROW_PHONE = 360;
+
 function Sheet({ agent, onChooseAgent }) {
   const answer = useServerAnswer(`/users/${agent.id}/one-on-one`);
   const refresh = useRefresh(answer.refresh);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_PHONE;
   const agents = useSelector(selectAgentsToReview);
   const next = agents[(agents.indexOf(agent) + 1) % agents.length] ?? agent;
 
@@ -29,7 +34,12 @@ function Sheet({ agent, onChooseAgent }) {
             name={agent.name}
           >
             {next !== agent && (
-              <Chip label="Next agent" onPress={() => onChooseAgent(next.id)} trailingIcon={ChevronRight} />
+              <Chip
+                aria-label="Next agent"
+                label={isNarrow ? "Next" : "Next agent"}
+                onPress={() => onChooseAgent(next.id)}
+                trailingIcon={ChevronRight}
+              />
             )}
           </PersonLine>
         </Card>

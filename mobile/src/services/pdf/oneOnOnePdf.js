@@ -2,7 +2,14 @@ import { moneyText } from "@fieldpace/rules/money";
 import { commitmentStanding, splitCommitments } from "@fieldpace/rules/reports/commitments";
 import { countText } from "../../utils/countText";
 import { fileNameOf } from "../../utils/fileName";
-import { COMMITMENT_LABELS, commitmentDayText, goalsMetText, keptText, NO_FIGURE } from "../../utils/reportText";
+import {
+  COMMITMENT_LABELS,
+  commitmentDayText,
+  goalsMetText,
+  keptText,
+  NO_FIGURE,
+  outOfText
+} from "../../utils/reportText";
 import { documentHtml, figureColumn, keyFigures, table, textColumn } from "./pdfParts";
 import { activityTable, goalTable } from "./sharedTables";
 
@@ -31,16 +38,17 @@ function commitmentTable({ commitments, today, ...heading }) {
   });
 }
 
-function quietTable(prospects, stagesById, currency) {
+function quietTable({ count, items }, stagesById, currency) {
   return table({
     title: "Gone quiet",
+    note: count > items.length && `The ${outOfText(items.length, count)} that have been quiet the longest`,
     columns: [
       textColumn("Prospect"),
       textColumn("Stage", 20),
       figureColumn("Expected value"),
       figureColumn("Quiet for")
     ],
-    rows: prospects.map(({ prospectName, stageId, expectedValue, quietDays }) => [
+    rows: items.map(({ prospectName, stageId, expectedValue, quietDays }) => [
       prospectName,
       stagesById[stageId]?.name,
       moneyText(expectedValue, currency),

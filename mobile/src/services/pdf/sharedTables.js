@@ -1,4 +1,4 @@
-import { goalValueText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
+import { goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
 import { numberText } from "@fieldpace/rules/money";
 import { sumOf } from "@fieldpace/rules/rows";
 import { dayRangeText } from "../../utils/dateText";
@@ -7,9 +7,8 @@ import { figureColumn, table, textColumn } from "./pdfParts";
 
 const GOAL_COLUMNS = [
   textColumn("Goal"),
-  textColumn("Dates", 16),
-  figureColumn("Actual", 12),
-  figureColumn("Target", 12),
+  textColumn("Dates", 23),
+  figureColumn("Actual / target", 20),
   figureColumn("Percent", 8),
   figureColumn("Status", 10)
 ];
@@ -30,8 +29,7 @@ export function goalTable({ goals, to }, currency, ownerNames) {
   const cellsOf = (goal) => [
     goal.title,
     dayRangeText(goal.startDate, goal.endDate, to),
-    goalValueText(goal, goal.actual, currency),
-    goalValueText(goal, goal.target, currency),
+    goalScoreText(goal, goal.actual, currency),
     `${goal.percent}%`,
     STANDING_LABELS[goal.standing]
   ];
@@ -39,7 +37,7 @@ export function goalTable({ goals, to }, currency, ownerNames) {
   return table({
     title: "Goal attainment",
     note: "Each goal is counted over its own dates",
-    columns: ownerNames ? [textColumn("Agent", 20), ...GOAL_COLUMNS] : GOAL_COLUMNS,
+    columns: ownerNames ? [textColumn("Agent", 18), ...GOAL_COLUMNS] : GOAL_COLUMNS,
     rows: goals.map((goal) => (ownerNames ? [ownerNames.get(goal.ownerId), ...cellsOf(goal)] : cellsOf(goal))),
     emptyText: "No goals in this period"
   });
