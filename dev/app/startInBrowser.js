@@ -12,6 +12,9 @@ async function start() {
   registerRootComponent(createApp({ apiUrl, device: browserDevice }).App);
 }
 
+// A phone draws no focus ring, and the browser's would hide a field's own border.
+document.head.insertAdjacentHTML("beforeend", "<style>input:focus, textarea:focus { outline: none }</style>");
+
 // Imported, CanvasKit would break the phone's bundles, which hold this file too. ../server/expo.js puts it in public/.
 const script = document.createElement("script");
 script.src = "/canvaskit.js";

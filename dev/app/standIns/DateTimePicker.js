@@ -5,15 +5,22 @@ import { useRef } from "react";
 const FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
 const INPUT_STYLE = { margin: 16, padding: 12, fontSize: 17, fontFamily: "system-ui" };
 
-export default function DateTimePicker({ mode, value, minimumDate, maximumDate, onPick, onDismiss }) {
+export default function DateTimePicker({ mode, value, minimumDate, maximumDate, onChoose, onPick, onDismiss }) {
   const input = useRef(null);
   const parts = { date: dayjs(value).format(FORMATS.date), time: dayjs(value).format(FORMATS.time) };
   const limit = (date) => (date && mode === "date" ? dayjs(date).format(FORMATS.date) : undefined);
 
-  function onDone() {
-    if (!input.current.reportValidity()) return;
+  function readChoice() {
     const { date, time } = { ...parts, [mode]: input.current.value };
-    onPick(new Date(`${date}T${time}`));
+    return new Date(`${date}T${time}`);
+  }
+
+  function onChange() {
+    if (input.current.checkValidity()) onChoose?.(readChoice());
+  }
+
+  function onDone() {
+    if (input.current.reportValidity()) onPick(readChoice());
   }
 
   return (
@@ -25,6 +32,7 @@ export default function DateTimePicker({ mode, value, minimumDate, maximumDate, 
         defaultValue={parts[mode]}
         min={limit(minimumDate)}
         max={limit(maximumDate)}
+        onChange={onChange}
         style={INPUT_STYLE}
         required
         autoFocus

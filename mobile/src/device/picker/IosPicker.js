@@ -13,11 +13,16 @@ function nearestAllowed(date, minimumDate, maximumDate) {
   return date;
 }
 
-// Drawn in place, not in a sheet, so that it also works in a dialog. The wheels report every turn, so the choice
-// counts only at Done.
-export default function IosPicker({ mode, value, minimumDate, maximumDate, onPick, onDismiss }) {
+// Drawn in place, not in a sheet, so that it also works in a dialog. The form around it stays in reach, so
+// `onChoose` hears of every turn of the wheels, in case the user goes on without tapping Done.
+export default function IosPicker({ mode, value, minimumDate, maximumDate, onChoose, onPick, onDismiss }) {
   const [choice, setChoice] = useState(() => nearestAllowed(value, minimumDate, maximumDate));
   const [width, setWidth] = useState(CALENDAR_WIDTH);
+
+  function onValueChange(_event, date) {
+    setChoice(date);
+    onChoose?.(date);
+  }
 
   return (
     <PickerPanel
@@ -33,7 +38,7 @@ export default function IosPicker({ mode, value, minimumDate, maximumDate, onPic
         maximumDate={maximumDate}
         accentColor={colors.accent}
         themeVariant="light"
-        onValueChange={(_event, date) => setChoice(date)}
+        onValueChange={onValueChange}
       />
     </PickerPanel>
   );
