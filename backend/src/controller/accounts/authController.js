@@ -10,6 +10,7 @@ import { signInWithPassword, signInWithResetCode } from "../../service/accounts/
 import { signUp } from "../../service/accounts/signUpService.js";
 import { closeSignIn, rotateTokens } from "../../service/accounts/tokenService.js";
 import { invalid, parseInput } from "../../service/errors.js";
+import { keyOf } from "../editKey.js";
 
 function parseSignUp(body = {}) {
   if (body.inviteCode && body.organizationName) {
@@ -23,7 +24,7 @@ export default function authController(context) {
   const router = Router();
 
   router.post("/auth/signup", async (req, res) => {
-    res.status(201).json(await signUp(context, req.ip, parseSignUp(req.body)));
+    res.status(201).json(await signUp(context, req.ip, keyOf(req), parseSignUp(req.body)));
   });
 
   router.post("/auth/login", async (req, res) => {
@@ -31,7 +32,7 @@ export default function authController(context) {
   });
 
   router.post("/auth/reset-password", async (req, res) => {
-    res.json(await signInWithResetCode(context, req.ip, parseInput(resetCodeSchema, req.body)));
+    res.json(await signInWithResetCode(context, req.ip, keyOf(req), parseInput(resetCodeSchema, req.body)));
   });
 
   router.post("/auth/refresh", async (req, res) => {

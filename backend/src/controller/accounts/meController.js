@@ -3,6 +3,7 @@ import { passwordChangeSchema, profileSchema } from "@fieldpace/rules/validation
 import { changePassword } from "../../service/accounts/passwordService.js";
 import { editProfile, readProfile } from "../../service/accounts/profileService.js";
 import { parseInput } from "../../service/errors.js";
+import { keyOf } from "../editKey.js";
 
 export default function meController(context) {
   const router = Router();
@@ -12,11 +13,11 @@ export default function meController(context) {
   });
 
   router.patch("/me", async (req, res) => {
-    res.json(await editProfile(context, req.user, parseInput(profileSchema, req.body)));
+    res.json(await editProfile(context, req.user, keyOf(req), parseInput(profileSchema, req.body)));
   });
 
   router.post("/me/password", async (req, res) => {
-    await changePassword(context, req.user, req.ip, parseInput(passwordChangeSchema, req.body));
+    await changePassword(context, req.user, req.ip, keyOf(req), parseInput(passwordChangeSchema, req.body));
     res.status(204).end();
   });
 

@@ -6,6 +6,7 @@ import {
   editActivityType,
   listActivityTypes
 } from "../../service/organization/activityTypeService.js";
+import { keyOf } from "../editKey.js";
 import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
 const changesSchema = activityTypeSchema.partial();
@@ -18,11 +19,11 @@ export default function activityTypeController(context) {
   });
 
   router.post("/activity-types", async (req, res) => {
-    res.status(201).json(await addActivityType(context, req.user, parseNewEntry(activityTypeSchema, req)));
+    res.status(201).json(await addActivityType(context, req.user, keyOf(req), parseNewEntry(activityTypeSchema, req)));
   });
 
   router.patch("/activity-types/:id", async (req, res) => {
-    res.json(await editActivityType(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+    res.json(await editActivityType(context, req.user, keyOf(req), pathId(req), parseInput(changesSchema, req.body)));
   });
 
   return router;

@@ -3,6 +3,7 @@ import { joiningSchema } from "@fieldpace/rules/validation/account";
 import { inviteSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addInvite, listInvites, revokeInvite } from "../../service/organization/inviteService.js";
+import { keyOf } from "../editKey.js";
 import { pageOfList, parseNewEntry } from "./requests.js";
 
 const pathSchema = joiningSchema.pick({ inviteCode: true });
@@ -15,11 +16,11 @@ export default function inviteController(context) {
   });
 
   router.post("/invites", async (req, res) => {
-    res.status(201).json(await addInvite(context, req.user, parseNewEntry(inviteSchema, req)));
+    res.status(201).json(await addInvite(context, req.user, keyOf(req), parseNewEntry(inviteSchema, req)));
   });
 
   router.delete("/invites/:inviteCode", async (req, res) => {
-    await revokeInvite(context, req.user, parseInput(pathSchema, req.params).inviteCode);
+    await revokeInvite(context, req.user, keyOf(req), parseInput(pathSchema, req.params).inviteCode);
     res.status(204).end();
   });
 

@@ -2,6 +2,7 @@ import { Router } from "express";
 import { organizationSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { editOrganization, readOrganization } from "../../service/organization/organizationService.js";
+import { keyOf } from "../editKey.js";
 
 export default function organizationController(context) {
   const router = Router();
@@ -11,7 +12,7 @@ export default function organizationController(context) {
   });
 
   router.patch("/organization", async (req, res) => {
-    res.json(await editOrganization(context, req.user, parseInput(organizationSchema, req.body)));
+    res.json(await editOrganization(context, req.user, keyOf(req), parseInput(organizationSchema, req.body)));
   });
 
   return router;

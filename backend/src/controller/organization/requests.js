@@ -10,10 +10,10 @@ export function pathId(req) {
   return parseInput(idSchema, req.params).id;
 }
 
-// Adding an id that exists changes nothing, so a request that names one, or carries a key, is safe to send twice.
+// Adding an id that exists changes nothing, so a request that names one is safe to send twice even without a key.
 export function parseNewEntry(schema, req) {
   const input = parseInput(schema, req.body);
-  const id = req.body.id ?? req.get("Idempotency-Key") ?? randomUUID();
+  const id = req.body.id ?? randomUUID();
   return { ...parseInput(idSchema, { id }), ...input };
 }
 

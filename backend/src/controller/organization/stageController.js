@@ -2,6 +2,7 @@ import { Router } from "express";
 import { stageSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addStage, editStage, listStages } from "../../service/organization/stageService.js";
+import { keyOf } from "../editKey.js";
 import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
 const changesSchema = stageSchema.partial();
@@ -14,11 +15,11 @@ export default function stageController(context) {
   });
 
   router.post("/stages", async (req, res) => {
-    res.status(201).json(await addStage(context, req.user, parseNewEntry(stageSchema, req)));
+    res.status(201).json(await addStage(context, req.user, keyOf(req), parseNewEntry(stageSchema, req)));
   });
 
   router.patch("/stages/:id", async (req, res) => {
-    res.json(await editStage(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+    res.json(await editStage(context, req.user, keyOf(req), pathId(req), parseInput(changesSchema, req.body)));
   });
 
   return router;

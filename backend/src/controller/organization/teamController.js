@@ -2,6 +2,7 @@ import { Router } from "express";
 import { teamSchema } from "@fieldpace/rules/validation/organization";
 import { parseInput } from "../../service/errors.js";
 import { addTeam, editTeam, listTeams } from "../../service/organization/teamService.js";
+import { keyOf } from "../editKey.js";
 import { pageOfList, parseNewEntry, pathId } from "./requests.js";
 
 const changesSchema = teamSchema.partial();
@@ -14,11 +15,11 @@ export default function teamController(context) {
   });
 
   router.post("/teams", async (req, res) => {
-    res.status(201).json(await addTeam(context, req.user, parseNewEntry(teamSchema, req)));
+    res.status(201).json(await addTeam(context, req.user, keyOf(req), parseNewEntry(teamSchema, req)));
   });
 
   router.patch("/teams/:id", async (req, res) => {
-    res.json(await editTeam(context, req.user, pathId(req), parseInput(changesSchema, req.body)));
+    res.json(await editTeam(context, req.user, keyOf(req), pathId(req), parseInput(changesSchema, req.body)));
   });
 
   return router;

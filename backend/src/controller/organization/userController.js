@@ -3,6 +3,7 @@ import { membershipSchema } from "@fieldpace/rules/validation/organization";
 import { issueResetCodeAsAdmin } from "../../service/accounts/passwordService.js";
 import { parseInput } from "../../service/errors.js";
 import { editMembership, listMembers } from "../../service/organization/membershipService.js";
+import { keyOf } from "../editKey.js";
 import { pageOfList, pathId } from "./requests.js";
 
 export default function userController(context) {
@@ -13,11 +14,11 @@ export default function userController(context) {
   });
 
   router.patch("/users/:id", async (req, res) => {
-    res.json(await editMembership(context, req.user, pathId(req), parseInput(membershipSchema, req.body)));
+    res.json(await editMembership(context, req.user, keyOf(req), pathId(req), parseInput(membershipSchema, req.body)));
   });
 
   router.post("/users/:id/reset-code", async (req, res) => {
-    res.status(201).json(await issueResetCodeAsAdmin(context, req.user, pathId(req)));
+    res.status(201).json(await issueResetCodeAsAdmin(context, req.user, keyOf(req), pathId(req)));
   });
 
   return router;

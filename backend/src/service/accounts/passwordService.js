@@ -1,13 +1,15 @@
+import { randomUUID } from "node:crypto";
 import { RESET_CODE_MINUTES } from "@fieldpace/rules/codes";
 import * as resetCodes from "../../repository/accounts/resetCodeRepository.js";
 import { deleteOtherSignIns } from "../../repository/accounts/signInRepository.js";
 import { findCredentials, findUser, lockUser, updateUser } from "../../repository/accounts/userRepository.js";
 import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
 import { hashPassword, isRightPassword } from "../../security/passwords.js";
-import { digest, makeCode } from "../../security/secrets.js";
+import { codeFromSeed, digest, makeCode } from "../../security/secrets.js";
 import { forbidden, notFound } from "../errors.js";
 import { writeAsAdmin } from "../organization/permissions.js";
 import { minutesAfter } from "./lifetimes.js";
+import { rememberKey, writeAccountOnce } from "./repeatedWrites.js";
 import { openSignIn } from "./tokenService.js";
 
 function wrongCredentials() {
@@ -49,14 +51,17 @@ export function signInWithPassword(context, address, { email, password }) {
   return withPassword(context, attempt, (trx, user) => openSignIn(context, trx, user));
 }
 
-export function changePassword(context, user, address, { currentPassword, newPassword }) {
+export function changePassword(context, user, address, key, { currentPassword, newPassword }) {
   const attempt = { address, email: user.email, password: currentPassword, refusal: wrongCurrentPassword };
-  return withPassword(context, attempt, async (trx) => {
-    await replacePassword(trx, user.id, await hashPassword(context.settings, newPassword), user.signInId);
-  });
+  const write = () =>
+    withPassword(context, attempt, async (trx) => {
+      await replacePassword(trx, user.id, await hashPassword(context.settings, newPassword), user.signInId);
+      await rememberKey(context, trx, user, key);
+    });
+  return writeAccountOnce(context, user.email, key, { write, answerAgain: () => {} });
 }
 
-export async function signInWithResetCode(context, address, { email, code, password }) {
+async function redeemResetCode(context, address, key, { email, code, password }) {
   const resetCode = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
     const found = await resetCodes.findUnexpiredResetCode(context.db, { email, hash: digest(code) }, context.now());
     if (!found) throw resetCodeExpired();
@@ -69,25 +74,39 @@ export async function signInWithResetCode(context, address, { email, code, passw
     const wasUnspent = (await resetCodes.deleteResetCodes(trx, resetCode)) > 0;
     if (!wasUnspent) throw resetCodeExpired();
     await replacePassword(trx, user.id, passwordHash);
+    await rememberKey(context, trx, user, key);
     return openSignIn(context, trx, user);
   });
 }
 
-async function issueResetCode(db, time, where, issuedBy) {
+export function signInWithResetCode(context, address, key, input) {
+  return writeAccountOnce(context, input.email, key, {
+    write: () => redeemResetCode(context, address, key, input),
+    answerAgain: () => signInWithPassword(context, address, input)
+  });
+}
+
+// Gives the time at which the code expires.
+async function storeResetCode(db, time, where, { code, issuedBy }) {
   const holder = await findUser(db, where);
   if (!holder) throw notFound("There is no such user");
   if (!holder.active) throw forbidden(`${holder.name} is deactivated. Reactivate them first.`);
 
-  const code = makeCode();
   const expiresAt = minutesAfter(time, RESET_CODE_MINUTES).toISOString();
   await resetCodes.replaceResetCode(db, { userId: holder.id, hash: digest(code), issuedBy, expiresAt });
-  return { code, expiresAt };
+  return expiresAt;
 }
 
-export function issueResetCodeAsAdmin(context, user, id) {
-  return writeAsAdmin(context, user, (trx) => issueResetCode(trx, context.now(), { id, orgId: user.orgId }, user.id));
+export async function issueResetCodeAsAdmin(context, user, key, id) {
+  const { seed, expiresAt } = await writeAsAdmin(context, user, key, async (trx) => {
+    const seed = randomUUID();
+    const issue = { code: codeFromSeed(context.settings, seed), issuedBy: user.id };
+    return { seed, expiresAt: await storeResetCode(trx, context.now(), { id, orgId: user.orgId }, issue) };
+  });
+  return { code: codeFromSeed(context.settings, seed), expiresAt };
 }
 
-export function issueResetCodeAsOperator({ db, now }, email) {
-  return issueResetCode(db, now(), { email }, null);
+export async function issueResetCodeAsOperator({ db, now }, email) {
+  const code = makeCode();
+  return { code, expiresAt: await storeResetCode(db, now(), { email }, { code, issuedBy: null }) };
 }

@@ -8,6 +8,8 @@ import { writeInOrganization } from "../../repository/orgWrite.js";
 import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
 import { hashPassword } from "../../security/passwords.js";
 import { addManagerToTeam } from "../organization/teamService.js";
+import { signInWithPassword } from "./passwordService.js";
+import { rememberKey, writeAccountOnce } from "./repeatedWrites.js";
 import { requireKnownTimeZone } from "./timeZones.js";
 import { openSignIn } from "./tokenService.js";
 
@@ -49,7 +51,7 @@ async function addUser(trx, fields) {
   return user;
 }
 
-function foundOrganization(context, account, { organizationName, currency }) {
+function foundOrganization(context, key, account, { organizationName, currency }) {
   return context.db.transaction(async (trx) => {
     // Nobody else can see the organization yet, so its rows are numbered here and its counter starts after them.
     let seq = 0;
@@ -69,22 +71,24 @@ function foundOrganization(context, account, { organizationName, currency }) {
     }
     const user = await addUser(trx, { ...account, orgId, role: "admin", seq: ++seq });
     await insertSyncCounter(trx, orgId, seq);
+    await rememberKey(context, trx, user, key);
     return openSignIn(context, trx, user);
   });
 }
 
-function joinOrganization(context, account, { orgId, code }) {
+function joinOrganization(context, key, account, { orgId, code }) {
   return writeInOrganization(context.db, orgId, async (trx, nextSeq) => {
     // Read again under the lock: of two sign-ups racing for one code, only one finds it open.
     const { role, teamId } = await requireOpenInvite(trx, { code, email: account.email }, context.now());
     const user = await addUser(trx, { ...account, orgId, role, teamId, seq: nextSeq() });
     await markInviteUsed(trx, code, user.id);
     if (teamId && role !== "agent") await addManagerToTeam(trx, nextSeq, user);
+    await rememberKey(context, trx, user, key);
     return openSignIn(context, trx, user);
   });
 }
 
-export async function signUp(context, address, input) {
+async function openAccount(context, address, key, input) {
   const { name, email, password, timeZone = "UTC", inviteCode } = input;
   await requireKnownTimeZone(context.db, timeZone);
   const invite = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
@@ -93,5 +97,12 @@ export async function signUp(context, address, input) {
     return found;
   });
   const account = { name, email, timeZone, passwordHash: await hashPassword(context.settings, password) };
-  return invite ? joinOrganization(context, account, invite) : foundOrganization(context, account, input);
+  return invite ? joinOrganization(context, key, account, invite) : foundOrganization(context, key, account, input);
+}
+
+export function signUp(context, address, key, input) {
+  return writeAccountOnce(context, input.email, key, {
+    write: () => openAccount(context, address, key, input),
+    answerAgain: () => signInWithPassword(context, address, input)
+  });
 }

@@ -20,8 +20,8 @@ export function listActivityTypes({ db }, user) {
   return findActivityTypes(db, user.orgId);
 }
 
-export function addActivityType(context, user, input) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function addActivityType(context, user, key, input) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const types = await findActivityTypes(trx, user.orgId);
     const defaults = { countsAsActivity: true, kind: null, order: types.length, archived: false };
     const type = { ...defaults, ...input, orgId: user.orgId };
@@ -29,8 +29,8 @@ export function addActivityType(context, user, input) {
   });
 }
 
-export function editActivityType(context, user, id, changes) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function editActivityType(context, user, key, id, changes) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const types = await findActivityTypes(trx, user.orgId);
     const before = requireEntry(types, id, NOUN);
     const type = await storeActivityType(trx, nextSeq, types, { ...before, ...changes });

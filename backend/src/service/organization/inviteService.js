@@ -22,9 +22,9 @@ export async function listInvites({ db, now }, user) {
   return all.filter((invite) => canInvite(user, invite, teams)).map((invite) => withStatus(invite, now()));
 }
 
-export function addInvite(context, user, input) {
+export function addInvite(context, user, key, input) {
   const { orgId } = user;
-  return writeAsLeader(context, user, async (trx, nextSeq, leader) => {
+  return writeAsLeader(context, user, key, async (trx, nextSeq, leader) => {
     const teams = await findTeams(trx, orgId);
     const existing = await invites.findInvite(trx, { id: input.id, orgId });
     if (!canInvite(leader, existing ?? input, teams)) {
@@ -40,8 +40,8 @@ export function addInvite(context, user, input) {
   });
 }
 
-export function revokeInvite(context, user, code) {
-  return writeAsLeader(context, user, async (trx, nextSeq, leader) => {
+export function revokeInvite(context, user, key, code) {
+  return writeAsLeader(context, user, key, async (trx, nextSeq, leader) => {
     const teams = await findTeams(trx, user.orgId);
     const invite = await invites.findInvite(trx, { code, orgId: user.orgId });
     if (!invite || !canInvite(leader, invite, teams)) throw notFound("There is no such invite");

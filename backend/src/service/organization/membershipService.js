@@ -26,8 +26,8 @@ export function listMembers({ db }, user) {
   return findUsers(db, { orgId: user.orgId });
 }
 
-export function editMembership(context, user, id, changes) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function editMembership(context, user, key, id, changes) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const before = await findUser(trx, { id, orgId: user.orgId });
     if (!before) throw notFound("There is no such user");
     requireKnownTeam(await findTeams(trx, user.orgId), changes.teamId);

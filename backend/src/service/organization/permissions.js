@@ -1,7 +1,7 @@
 import { isLeader } from "@fieldpace/rules/access";
 import { findUser } from "../../repository/accounts/userRepository.js";
-import { writeInOrganization } from "../../repository/orgWrite.js";
 import { forbidden } from "../errors.js";
+import { writeOnce } from "../records/writes.js";
 
 function requireAdmin(user) {
   if (!user.active || user.role !== "admin") throw forbidden("Only an admin can do that");
@@ -12,18 +12,18 @@ export function requireLeader(user) {
 }
 
 // The user is read again under the lock, because the write that held it before may have demoted them.
-function writeAs(requireRole, { db }, user, work) {
-  return writeInOrganization(db, user.orgId, async (trx, nextSeq) => {
+function writeAs(requireRole, context, user, key, work) {
+  return writeOnce(context, user, key, async ({ trx, nextSeq }) => {
     const writer = await findUser(trx, { id: user.id });
     requireRole(writer);
     return work(trx, nextSeq, writer);
   });
 }
 
-export function writeAsAdmin(context, user, work) {
-  return writeAs(requireAdmin, context, user, work);
+export function writeAsAdmin(context, user, key, work) {
+  return writeAs(requireAdmin, context, user, key, work);
 }
 
-export function writeAsLeader(context, user, work) {
-  return writeAs(requireLeader, context, user, work);
+export function writeAsLeader(context, user, key, work) {
+  return writeAs(requireLeader, context, user, key, work);
 }

@@ -29,8 +29,8 @@ export function listStages({ db }, user) {
   return findStages(db, user.orgId);
 }
 
-export function addStage(context, user, input) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function addStage(context, user, key, input) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const stages = await findStages(trx, user.orgId);
     const defaults = { kind: "open", order: stages.length, archived: false };
     const stage = { ...defaults, ...input, orgId: user.orgId };
@@ -38,8 +38,8 @@ export function addStage(context, user, input) {
   });
 }
 
-export function editStage(context, user, id, changes) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function editStage(context, user, key, id, changes) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const stages = await findStages(trx, user.orgId);
     const before = requireEntry(stages, id, NOUN);
     const stage = { ...before, ...changes };

@@ -22,16 +22,16 @@ export function listTeams({ db }, user) {
   return findTeams(db, user.orgId);
 }
 
-export function addTeam(context, user, input) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function addTeam(context, user, key, input) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const teams = await findTeams(trx, user.orgId);
     const team = { orgId: user.orgId, managerIds: [], ...input };
     return teams.find(({ id }) => id === team.id) ?? storeTeam(trx, nextSeq, teams, team);
   });
 }
 
-export function editTeam(context, user, id, changes) {
-  return writeAsAdmin(context, user, async (trx, nextSeq) => {
+export function editTeam(context, user, key, id, changes) {
+  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
     const teams = await findTeams(trx, user.orgId);
     await rememberOversight(trx, user.orgId);
     return storeTeam(trx, nextSeq, teams, { ...requireEntry(teams, id, NOUN), ...changes });
