@@ -19,6 +19,13 @@ async function addOverdueTask(app) {
   return id;
 }
 
+async function startSwipe({ page }, title) {
+  const { y } = await page.getByText(title).last().boundingBox();
+  await page.mouse.move(70, y);
+  await page.mouse.down();
+  await page.mouse.move(200, y, { steps: 8 });
+}
+
 function tapping(...names) {
   return async (app) => {
     for (const name of names) await app.tap(name);
@@ -33,6 +40,7 @@ export default [
   { name: "done", as: "agent", show: tapping("Tasks", "Status: Open", "Done") },
   { name: "recount", as: "agent", show: tapping("Tasks", "Status: Open", "Done", /calls logged/) },
   { name: "everyone", as: "agent", show: tapping("Tasks", "Everyone") },
+  { name: "colleague-detail", as: "agent", show: tapping("Tasks", "Everyone", /^Ben Sorensen/) },
   { name: "person", as: "manager", show: tapping("Tasks", "Person…") },
   { name: "quick-menu", as: "agent", show: tapping("Add") },
   {
@@ -67,6 +75,7 @@ export default [
     }
   },
   { name: "editor-errors", as: "agent", show: tapping("Add", "New task", "Save task") },
+  { name: "editor-date", as: "agent", show: tapping("Add", "New task", /^Date: /) },
   { name: "editor-goal", as: "agent", show: tapping("Add", "New task", "Goal: None") },
   {
     name: "detail",
@@ -81,10 +90,7 @@ export default [
     as: "agent",
     async show(app) {
       await app.tap("Tasks");
-      const { y } = await app.page.getByText("Send rollover forms").last().boundingBox();
-      await app.page.mouse.move(70, y);
-      await app.page.mouse.down();
-      await app.page.mouse.move(200, y, { steps: 8 });
+      await startSwipe(app, "Send rollover forms");
     }
   },
   {
@@ -92,8 +98,9 @@ export default [
     as: "newcomer",
     async show(app) {
       await addOverdueTask(app);
-      await app.tap(`Complete ${LONG_TITLE}`);
-      await app.see("Undo");
+      await startSwipe(app, LONG_TITLE);
+      await app.page.mouse.up();
+      await app.see("No open tasks");
     }
   },
   {

@@ -1,4 +1,5 @@
 import { fireEvent } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { newFirm } from "../support/newFirm";
 import { saveAndReadTasks, startNewTask } from "../tasks/taskHelpers";
 
@@ -79,3 +80,28 @@ test("when the phone cannot store the edit, it says so and the form keeps its te
 
   expect(typedTitle()).toBe("Send forms");
 });
+
+// Android's picker is a dialog, which leaves nothing else to tap.
+if (Platform.OS === "ios") {
+  async function agentTappingADayInThePicker() {
+    const { firm, phone } = await agentTypingTitle("Send forms");
+    await phone.tap(/^Date: /);
+    const timestamp = new Date("2027-01-20T12:00").getTime();
+    fireEvent(phone.screen.UNSAFE_getByType("RNDateTimePicker"), "change", { nativeEvent: { timestamp } });
+    return { firm, phone };
+  }
+
+  test("a day tapped in the picker is saved even if Done is not", async () => {
+    const { firm, phone } = await agentTappingADayInThePicker();
+
+    expect(await saveAndReadTasks(phone, firm.agent)).toMatchObject([{ dueAt: expect.stringMatching(/^2027-01-20/) }]);
+  });
+
+  test("cancelling the picker puts the first day back", async () => {
+    const { phone } = await agentTappingADayInThePicker();
+
+    await phone.tap("Cancel the choice");
+
+    expect(await phone.see("Date: Thu 7 Jan")).toBeTruthy();
+  });
+}

@@ -49,7 +49,7 @@ test("a spinner shows for as long as a call is slow", async () => {
 test("a refused edit raises a message that names it", async () => {
   const phone = await agentWhoseEditIsRefused();
 
-  expect(await phone.see(/^“Send forms” was not saved\. .*deleted/)).toBeTruthy();
+  expect(await phone.see(/^Not saved\. .*deleted “Send forms”$/)).toBeTruthy();
 });
 
 test("a refused edit's text can be read under Not saved, also after a restart", async () => {

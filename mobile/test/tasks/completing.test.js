@@ -4,13 +4,23 @@ import { agentWithTask, at, choose } from "./taskHelpers";
 
 const DONE_ON_TUESDAY = { status: "done", completedAt: at("2027-01-05 16:00"), completedOn: "2027-01-05" };
 
-test("a swipe completes a task", async () => {
+test.each(["right", "left"])("a swipe to the %s completes a task", async (direction) => {
   const { phone, savedTask } = await agentWithTask();
 
-  await phone.swipe("Send forms");
+  await phone.swipe("Send forms", direction);
   await phone.stopSeeing("Send forms");
 
   expect(await savedTask()).toMatchObject({ status: "done", completedOn: "2027-01-07" });
+});
+
+test("the end of a swipe is not also a tap on the row", async () => {
+  const { phone } = await agentWithTask();
+  const title = await phone.see("Send forms");
+
+  fireEvent(title, "swipeableOpenStartDrag");
+  fireEvent.press(title);
+
+  expect(phone.sees("Delete task")).toBe(false);
 });
 
 test("a swipe reopens a done task", async () => {

@@ -33,7 +33,8 @@ export default function ToastHost({ isDialogOpen }) {
 
   return (
     <View style={[styles.frame, { bottom }]}>
-      <Toast bottomOffset={spacing.betweenCards} config={TOAST_TYPES} position="bottom" />
+      {/* Without a type, the library starts with an invisible toast of its own that swallows taps on the tab bar. */}
+      <Toast bottomOffset={spacing.betweenCards} config={TOAST_TYPES} position="bottom" type="message" />
     </View>
   );
 }
@@ -53,5 +54,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 6px 16px ${colors.shadow}`
   },
   error: { backgroundColor: tones.danger.text },
-  message: { flex: 1, paddingVertical: 10, fontSize: 14, fontWeight: "600", color: colors.onDark }
+  message: { flex: 1, marginVertical: 10, fontSize: 14, fontWeight: "600", color: colors.onDark }
 });

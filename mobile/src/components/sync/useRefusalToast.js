@@ -10,7 +10,7 @@ export function useRefusalToast() {
 
   useEffect(() => {
     const latest = notSaved.at(-1);
-    if (latest && !known.current.includes(latest)) showErrorToast(`“${latest.label}” was not saved. ${latest.refusal}`);
+    if (latest && !known.current.includes(latest)) showErrorToast(`Not saved. ${latest.refusal}\n“${latest.label}”`);
     known.current = notSaved;
   }, [notSaved]);
 }

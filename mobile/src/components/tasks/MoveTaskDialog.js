@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Sun from "lucide-react-native/icons/sun";
 import Sunrise from "lucide-react-native/icons/sunrise";
@@ -9,7 +9,7 @@ import Button from "../basics/Button";
 import Dialog from "../dialogs/Dialog";
 import { useTaskActions } from "./useTaskActions";
 
-const ICONS = { Today: Sun, Tomorrow: Sunrise, "Next week": CalendarRange };
+const ICONS = { Today: Sun, Tomorrow: Sunrise, "Next week": ChevronsRight };
 
 export default function MoveTaskDialog({ task, onClose }) {
   const navigation = useNavigation();

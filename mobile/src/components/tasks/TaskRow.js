@@ -35,52 +35,51 @@ function TaskRow({ task, isReadOnly, isUnderOverdue, ...summarySettings }) {
   const toggle = isOpen ? COMPLETE : REOPEN;
   const onToggle = () => actions.setStatus(task, toggle.status);
 
-  const row = (
-    <View style={styles.row}>
-      {canEdit ? (
-        <Touchable
-          aria-label={`${toggle.verb} ${task.title}`}
-          onPress={onToggle}
-          style={[surfaces.iconTarget, styles.status]}
-        >
-          <TaskStatusIcon canEdit status={task.status} />
-        </Touchable>
-      ) : (
-        <View
-          accessible
-          aria-label={TASK_STATUS_LABELS[task.status]}
-          role="img"
-          style={[surfaces.iconTarget, styles.status]}
-        >
-          <TaskStatusIcon status={task.status} />
-        </View>
-      )}
-      <Touchable
-        accessibilityActions={canEdit ? [{ name: "toggle", label: toggle.verb }] : []}
-        onAccessibilityAction={onToggle}
-        onPress={() => navigation.navigate("TaskDetail", { id: task.id, isReadOnly })}
-        style={styles.body}
-      >
-        <RowText detail={detail} numberOfLines={2} title={task.title} titleStyle={!isOpen && styles.closedTitle} />
-        {isOpen && !isLate && task.dueAt && task.calendarSync && <CalendarCheck color={colors.secondary} size={18} />}
-        {isLate && !canEdit && !isUnderOverdue && <Badge label="Overdue" tone="danger" />}
-      </Touchable>
-      {isLate && canEdit && (
-        <Touchable
-          aria-label={`Move overdue ${task.title}`}
-          onPress={() => actions.askWhereToMove(task)}
-          style={styles.overdue}
-        >
-          <Badge label={isUnderOverdue ? "Move" : "Overdue"} tone="danger" trailingIcon={ChevronDown} />
-        </Touchable>
-      )}
-    </View>
-  );
-  if (!canEdit) return row;
-
   return (
-    <SwipeRow id={task.id} onSwipe={onToggle} {...toggle.swipe}>
-      {row}
+    <SwipeRow enabled={canEdit} id={task.id} onSwipe={onToggle} {...toggle.swipe}>
+      {(unlessSwiped) => (
+        <>
+          {canEdit ? (
+            <Touchable
+              aria-label={`${toggle.verb} ${task.title}`}
+              onPress={unlessSwiped(onToggle)}
+              style={[surfaces.iconTarget, styles.status]}
+            >
+              <TaskStatusIcon canEdit status={task.status} />
+            </Touchable>
+          ) : (
+            <View
+              accessible
+              aria-label={TASK_STATUS_LABELS[task.status]}
+              role="img"
+              style={[surfaces.iconTarget, styles.status]}
+            >
+              <TaskStatusIcon status={task.status} />
+            </View>
+          )}
+          <Touchable
+            accessibilityActions={canEdit ? [{ name: "toggle", label: toggle.verb }] : []}
+            onAccessibilityAction={onToggle}
+            onPress={unlessSwiped(() => navigation.navigate("TaskDetail", { id: task.id, isReadOnly }))}
+            style={styles.body}
+          >
+            <RowText detail={detail} numberOfLines={2} title={task.title} titleStyle={!isOpen && styles.closedTitle} />
+            {isOpen && !isLate && task.dueAt && task.calendarSync && (
+              <CalendarCheck color={colors.secondary} size={18} />
+            )}
+            {isLate && !canEdit && !isUnderOverdue && <Badge label="Overdue" tone="danger" />}
+          </Touchable>
+          {isLate && canEdit && (
+            <Touchable
+              aria-label={`Move overdue ${task.title}`}
+              onPress={unlessSwiped(() => actions.askWhereToMove(task))}
+              style={styles.overdue}
+            >
+              <Badge label={isUnderOverdue ? "Move" : "Overdue"} tone="danger" trailingIcon={ChevronDown} />
+            </Touchable>
+          )}
+        </>
+      )}
     </SwipeRow>
   );
 }
@@ -93,7 +92,6 @@ function isSameRow({ task, ...settings }, { task: nextTask, ...nextSettings }) {
 export default memo(TaskRow, isSameRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
   status: { marginHorizontal: 3 },
   body: {
     flex: 1,

@@ -72,7 +72,7 @@ export default function NotSavedScreen() {
         header={
           edits.length > 0 && (
             <Text style={textStyles.secondary}>
-              These changes did not go through. Press and hold any text to copy it.
+              These changes did not go through. Press and hold what you entered to copy it.
             </Text>
           )
         }
