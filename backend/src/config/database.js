@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import knex from "knex";
 import pg from "pg";
 
@@ -18,17 +19,26 @@ const OUTAGE_STATES = /^(08|40|53|57|25006)/;
 // pg gives these no code.
 const LOST_CONNECTION = /Connection terminated|is not queryable|timeout expired/;
 
-export function openDatabase({ databaseUrl, poolSize }, logger) {
+// A database that vanishes without closing its connections would hold up an organization's writes until TCP gave up,
+// a quarter of an hour later. pg's own query_timeout would hand the dead connection back to the pool.
+function socketWithTimeout(timeoutMs) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
+}
+
+// A timeout of 0 is none.
+export function openDatabase({ databaseUrl, poolSize, databaseTimeoutMs = 0 }, logger) {
   return knex({
     client: "pg",
     connection: {
       connectionString: databaseUrl,
       application_name: "fieldpace",
       connectionTimeoutMillis: 5000,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
+      stream: () => socketWithTimeout(databaseTimeoutMs),
       // A server that vanishes in the middle of a write must not keep its organization's lock.
-      idle_in_transaction_session_timeout: 60_000,
+      idle_in_transaction_session_timeout: databaseTimeoutMs,
+      // Compiling a large report's plan takes longer than it saves.
+      options: "-c jit=off",
       types: { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) }
     },
     // With no minimum, idle connections are closed rather than left to go stale. knex replaces the ones that are cut.

@@ -36,6 +36,7 @@ const serverVariables = databaseVariables.extend({
     .refine(isProxyRule, "must be the number of proxies in front of the server, or their addresses or subnets")
     .default(0),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(60),
   BCRYPT_COST: wholeNumber(4, 16).default(12),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info")
 });
@@ -56,6 +57,7 @@ export function readSettings(env) {
   return {
     databaseUrl: variables.DATABASE_URL,
     poolSize: variables.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_SECONDS * 1000,
     host: variables.HOST,
     port: variables.PORT,
     // Given a string, jsonwebtoken would build this key again for every request.

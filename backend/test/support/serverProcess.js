@@ -24,6 +24,12 @@ export async function startServerProcess(env) {
     });
   }
 
+  // Gives the exit code, for a caller that wants to wait for it.
+  function kill(signal) {
+    child.kill(signal);
+    return exitCode;
+  }
+
   const { port } = await logged("Listening");
-  return { url: `http://${env.HOST}:${port}`, pid: child.pid, logged, exitCode, kill: (signal) => child.kill(signal) };
+  return { url: `http://${env.HOST}:${port}`, pid: child.pid, logged, exitCode, kill };
 }

@@ -16,8 +16,9 @@ export const TEST_ENV = {
 };
 
 // The real API on a database of its own. It logs only errors, so that a test's unexpected 500 shows its cause.
-export async function startTestApi({ now = () => new Date(), push, logger = createLogger("error"), env } = {}) {
-  const database = await createScratchDatabase();
+export async function startTestApi(options = {}) {
+  const { now = () => new Date(), push, logger = createLogger("error"), env } = options;
+  const database = options.database ?? (await createScratchDatabase());
   const settings = readSettings({ ...TEST_ENV, DATABASE_URL: database.url, ...env });
   const db = openDatabase(settings, logger);
   const context = { db, now, settings, logger, push: push ?? createInboxGateway({ db, now }) };

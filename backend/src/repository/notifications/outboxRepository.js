@@ -8,6 +8,15 @@ export async function insertDeliveryJob(trx, message) {
   ]);
 }
 
+export async function unlockDeliveriesTakenBefore(db, time) {
+  await db.raw(
+    `select graphile_worker.force_unlock_workers(array(
+       select locked_by from graphile_worker.jobs where task_identifier = 'deliverNotification' and locked_at < ?
+     ))`,
+    [time]
+  );
+}
+
 // True for the first caller alone, whichever server it runs on.
 export async function claimOccasion(trx, occasion, forgetAt = null) {
   const claimed = await trx("notified_occasions")

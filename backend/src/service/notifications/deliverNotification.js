@@ -1,4 +1,7 @@
+import { unlockDeliveriesTakenBefore } from "../../repository/notifications/outboxRepository.js";
 import { findRecipient } from "../../repository/notifications/recipientRepository.js";
+
+const ABANDONED_AFTER_MS = 60_000;
 
 // Throwing makes the job queue try again. After the last try the message is dropped.
 export async function deliverNotification({ db, push, logger }, message, { isLastTry }) {
@@ -11,4 +14,10 @@ export async function deliverNotification({ db, push, logger }, message, { isLas
     if (!isLastTry) throw error;
     logger.error({ err: error, userId, kind }, "Dropped a notification after its last try");
   }
+}
+
+// The queue would keep a message for four hours for a server that was killed while sending it. If that server was
+// only slow, the message is sent twice under one id, which a gateway must allow for anyway.
+export function requeueAbandonedDeliveries({ db, now }) {
+  return unlockDeliveriesTakenBefore(db, new Date(now() - ABANDONED_AFTER_MS));
 }
