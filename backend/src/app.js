@@ -14,7 +14,7 @@ import reportRoutes from "./controller/reports/reportRoutes.js";
 import requestLog from "./controller/requestLog.js";
 import transferRoutes from "./controller/transfer/transferRoutes.js";
 import requireSignIn from "./security/requireSignIn.js";
-import { notFound } from "./service/errors.js";
+import { invalid, notFound } from "./service/errors.js";
 
 function ownHeaders({ now }) {
   return (req, res, next) => {
@@ -24,6 +24,12 @@ function ownHeaders({ now }) {
     res.set("Cache-Control", "no-store");
     next();
   };
+}
+
+// Every field of a PATCH is optional, so a body that was never read would be answered as if it had been saved.
+function requireReadChanges(req, res, next) {
+  if (req.method === "PATCH" && !req.body) throw invalid({ body: "Send the changes as application/json" });
+  next();
 }
 
 function unknownRoute() {
@@ -40,7 +46,7 @@ export function createApi(context) {
   app.use(healthController(context), authController(context));
 
   // Everything below needs a signed-in, active user.
-  app.use(requireSignIn(context));
+  app.use(requireSignIn(context), requireReadChanges);
   app.use(recordRoutes(context));
   app.use(goalRoutes(context));
   app.use(pipelineRoutes(context));

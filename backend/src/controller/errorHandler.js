@@ -16,7 +16,9 @@ function asApiError(error) {
   // The messages of Express and its body parser quote the request, so they are not passed on.
   if (error.type === "entity.parse.failed") return invalid({ body: "The body is not a valid JSON object" });
   if (error.status >= 400 && error.status < 500) {
-    return new ApiError(error.status, "unreadable", "The request's address or body could not be decoded");
+    const part = error instanceof URIError ? "address" : "body";
+    const message = `The request's ${part} could not be decoded`;
+    return new ApiError(error.status, "unreadable", message, { fields: { [part]: message } });
   }
   if (isDatabaseOutage(error)) {
     return new ApiError(503, "unavailable", "The server can't reach its database. Try again shortly.", {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { createLogger } from "../../src/config/logger.js";
 import { bodyOf, makeFirm } from "../support/firm.js";
-import { askServer } from "../support/scratchDatabase.js";
+import { duringOutage } from "../support/outages.js";
 import { startTestApi } from "../support/testApi.js";
 
 const NOW = "2027-01-07T15:00:00.000Z";
@@ -13,17 +13,6 @@ const logger = createLogger("info", { write: (line) => logLines.push(line) });
 const api = await startTestApi({ now: () => new Date(NOW), logger });
 after(api.stop);
 const { admin } = await makeFirm(api.url);
-
-async function duringOutage(work) {
-  const { name } = api.database;
-  await askServer("alter database ?? allow_connections false", [name]);
-  await askServer("select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = ?", [name]);
-  try {
-    return await work();
-  } finally {
-    await askServer("alter database ?? allow_connections true", [name]);
-  }
-}
 
 test("the health route needs no token", async () => {
   assert.equal((await api.request("GET", "/health")).status, 200);
@@ -56,17 +45,24 @@ test("a body that is not a JSON object is a 400", async () => {
   }
 });
 
-test("an address that cannot be decoded is a 400", async () => {
-  assert.equal((await admin.patch("/teams/%E0%A4%A", {})).status, 400);
+test("changes that are not marked as JSON are refused rather than taken for none", async () => {
+  assert.equal((await admin.patch("/me", { name: "Ada" }, { "Content-Type": "text/plain" })).status, 400);
+});
+
+test("an address that cannot be decoded is a 400 that says so", async () => {
+  const { status, body } = await admin.patch("/teams/%E0%A4%A", {});
+  assert.deepEqual([status, Object.keys(body.fields)], [400, ["address"]]);
 });
 
 test("while the database is away, the answer is 503", async () => {
-  const answers = await duringOutage(() => Promise.all([api.request("GET", "/health"), admin.patch("/me", {})]));
+  const answers = await duringOutage(api.database, () =>
+    Promise.all([api.request("GET", "/health"), admin.patch("/me", {})])
+  );
   for (const { status, body } of answers) assert.deepEqual([status, body.code], [503, "unavailable"]);
 });
 
 test("the server recovers by itself when the database is back", async () => {
-  await duringOutage(() => admin.get("/me"));
+  await duringOutage(api.database, () => admin.get("/me"));
   assert.equal((await admin.patch("/me", { name: "Ada Again" })).status, 200);
 });
 
