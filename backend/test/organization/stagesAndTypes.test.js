@@ -58,6 +58,13 @@ test("a stage that has held a prospect keeps its kind", async () => {
   );
 });
 
+test("a stage that holds an imported win keeps its kind", async () => {
+  const { admin } = await makeFirm(api.url);
+  const { body: signed } = await admin.post("/stages", { name: "Signed", kind: "won" });
+  await admin.post("/imports", Buffer.from("Name,Stage\nHarbor Dental,Signed\n"));
+  assert.match((await admin.patch(`/stages/${signed.id}`, { kind: "lost" })).body.fields.kind, /keeps its kind/);
+});
+
 test("archiving a stage leaves its prospects where they are", async () => {
   const { admin, stages } = await makeFirm(api.url);
   const { id } = await addRecord(admin, "/pipeline-items", { prospectName: "Quill Freight", stageId: stages.New.id });

@@ -32,6 +32,12 @@ export function saveStage(db, stage) {
   return saveRow(db, "stages", stage);
 }
 
-export async function hasHeldProspects(db, stage) {
-  return Boolean(await db("stage_changes").where({ orgId: stage.orgId, toStageId: stage.id }).first("id"));
+// A prospect that was imported as won or lost has no stage change that leads to its stage.
+export async function hasHeldProspects(db, { orgId, id }) {
+  const { rows } = await db.raw(
+    `select exists (select from stage_changes where "orgId" = :orgId and :id in ("fromStageId", "toStageId"))
+      or exists (select from pipeline_items where "orgId" = :orgId and "stageId" = :id) as found`,
+    { orgId, id }
+  );
+  return rows[0].found;
 }
