@@ -54,6 +54,10 @@ test("iOS refuses plain HTTP beyond the local network", async () => {
   assert.equal((await readInfoPlist()).NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
 
+test("an iOS release writes a source map, as the bundle whose size is checked does", async () => {
+  assert.match(await read("ios/Fieldpace.xcodeproj/project.pbxproj"), /SOURCEMAP_FILE = /);
+});
+
 test("the Android manifest asks only for the permissions that the app uses", async () => {
   const { manifest } = await readAndroidXml("AndroidManifest.xml");
 
