@@ -21,7 +21,7 @@ export default function importController(context) {
   });
 
   router.delete("/imports/:id", async (req, res) => {
-    await undoImport(context, req.user, req.params.id);
+    await undoImport(context, req.user, { id: req.params.id, editKey: req.get("Idempotency-Key") });
     res.status(204).end();
   });
 

@@ -12,7 +12,7 @@ import { notFound, parseInput } from "../errors.js";
 import { presentPage } from "../records/pages.js";
 import { deleteRecords } from "../records/saveRecords.js";
 import { idsActedFor } from "../records/scope.js";
-import { writeAsUser } from "../records/writes.js";
+import { writeOnce } from "../records/writes.js";
 import { inBatches } from "./batches.js";
 
 // The imports of the user and of those whom they oversee, newest first.
@@ -21,10 +21,10 @@ export async function listImports({ db }, user, query) {
 }
 
 // Prospects that have since gone to someone whom the user does not oversee are not theirs to delete, and stay.
-export async function undoImport(context, user, importId) {
-  const { id } = parseInput(editEnvelope, { id: importId });
+export async function undoImport(context, user, request) {
+  const { id, editKey } = parseInput(editEnvelope, request);
 
-  await writeAsUser(context, user, async (write) => {
+  await writeOnce(context, user, { editKey, subject: `undo import ${id}` }, async (write) => {
     const past = await findImport(write.trx, id);
     if (!past || !actsFor(user, past.userId)) throw notFound("This import does not exist, or is not yours to see");
     // A second undo must not delete a prospect that was restored after the first.

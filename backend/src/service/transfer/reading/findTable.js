@@ -61,6 +61,11 @@ function describeColumn(position, header, rows) {
   return { heading, example: excerpt(cellText(firstFilled?.cells[position])), isWithheld: false };
 }
 
+function describeRow({ number, cells }, columns) {
+  const shownCells = columns.map(({ isWithheld }, position) => (isWithheld ? "" : cells[position]));
+  return { row: number, text: excerpt(filledTexts(shownCells).join(", ")) };
+}
+
 // Finds the list among a file's sheets and rows. `layout` says where, so that the user can choose otherwise.
 export function findTable(allSheets, choices) {
   const sheets = allSheets.map(withHeader).filter((sheet) => sheet.rows.length > 0);
@@ -72,20 +77,18 @@ export function findTable(allSheets, choices) {
   const rows = sheet.rows.filter((row) => row.number > headerRow);
   requireRowCount(rows.length);
 
+  const columns = Array.from({ length: sheet.width }, (_, position) => describeColumn(position, header, rows));
   return {
     header,
     rows,
     rowsAbove: sheet.rows.filter((row) => row.number < headerRow),
-    columns: Array.from({ length: sheet.width }, (_, position) => describeColumn(position, header, rows)),
+    columns,
     layout: {
       sheets: sheets.flatMap(({ name }) => name ?? []),
       sheet: sheet.name,
       separator: sheet.separator ?? null,
       headerRow,
-      firstRows: sheet.firstRows.map(({ number, cells }) => ({
-        row: number,
-        text: excerpt(filledTexts(cells).join(", "))
-      }))
+      firstRows: sheet.firstRows.map((row) => describeRow(row, columns))
     }
   };
 }

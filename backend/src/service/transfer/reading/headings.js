@@ -61,7 +61,7 @@ const GOVERNMENT_ID =
 
 // "Phone 1 - Value", "phoneNumber" and "Primary phone" all give "phone".
 function essence(heading) {
-  const spaced = heading.replace(/([a-z])([A-Z\d])/g, "$1 $2").replace(/(\d) - value$/i, "$1");
+  const spaced = heading.replace(/([a-z])([A-Z\d])/g, "$1 $2").replace(/(\d)[\W_]*value$/i, "$1");
   return plainWords(spaced)
     .split(" ")
     .filter((word) => !FILLER.test(word) && !Object.hasOwn(CURRENCIES, word.toUpperCase()))

@@ -44,8 +44,10 @@ function problemsAbove({ rowsAbove, columns }) {
 
 function noNameColumn({ header, rows, columns, layout }) {
   const mayBeUnsplit = layout.separator && columns.length <= 2;
-  const advice = mayBeUnsplit ? "Check the separator, or choose the column." : "Choose the column.";
-  return skipped(header ?? rows[0], `No heading says which column holds the names. ${advice}`);
+  const advice = mayBeUnsplit
+    ? "Check the separator, or choose which column holds them."
+    : "Choose which column holds them.";
+  return skipped(header ?? rows[0], `No column of names was found. ${advice}`);
 }
 
 function readProspects(table, readRow, { stages, owners }) {
@@ -78,7 +80,7 @@ export async function readImport({ bytes, choices, firm }) {
   requireImportableColumns(mapping, columns);
 
   const matchers = createMatchers(choices, firm);
-  const readRow = createRowReader({ columns, mapping, currency: firm.currency });
+  const readRow = createRowReader(table, mapping, firm.currency);
   const { prospects, problems } = canNameProspects(mapping)
     ? readProspects(table, readRow, matchers)
     : { prospects: [], problems: [noNameColumn(table)] };

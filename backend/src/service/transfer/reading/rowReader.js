@@ -1,28 +1,30 @@
 import { IMPORT_FIELD_LABELS } from "@fieldpace/rules/importMapping";
 import { PROSPECT_DEFAULTS, prospectFields } from "@fieldpace/rules/validation/pipeline";
+import { createAmountReader, namesCurrency } from "./amounts.js";
 import { cellText, excerpt, isFilled } from "./cells.js";
 import { currencyIn } from "./headings.js";
-import { namesCurrency, readAmount, readEmail, readPhone, readText } from "./values.js";
-
-const OPTIONAL_FIELDS = Object.entries({
-  company: readText,
-  phone: readPhone,
-  email: readEmail,
-  productType: readText,
-  expectedValue: readAmount,
-  notes: readText
-});
+import { readEmail, readNotes, readPhone, readText } from "./values.js";
 
 /**
  * Gives a function from a row's cells to { name, refusal } or { name, fields, problems, labels }.
  * `labels` are the file's own words for the row's stage, status and owner.
  */
-export function createRowReader({ columns, mapping, currency }) {
+export function createRowReader({ columns, rows }, mapping, currency) {
   const rules = prospectFields(currency).shape;
   const headingCurrencies = columns.map(({ heading }) => currencyIn(heading));
 
   const filledCells = (cells, field) => mapping[field].map((position) => cells[position]).filter(isFilled);
   const textOf = (cells, field) => readText(filledCells(cells, field)[0]).value;
+
+  const amountCells = rows.flatMap(({ cells }) => filledCells(cells, "expectedValue"));
+  const optionalFieldReaders = Object.entries({
+    company: readText,
+    phone: readPhone,
+    email: readEmail,
+    productType: readText,
+    expectedValue: createAmountReader(amountCells, currency),
+    notes: readNotes
+  });
 
   function checked(field, reading) {
     if (reading.error) return reading;
@@ -42,8 +44,8 @@ export function createRowReader({ columns, mapping, currency }) {
 
     const amountPosition = mapping.expectedValue.find((position) => isFilled(cells[position]));
     if (amountPosition === undefined) return null;
-    const rowCurrency = textOf(cells, "currency") || headingCurrencies[amountPosition] || currency;
-    if (namesCurrency(rowCurrency, currency)) return null;
+    const rowCurrency = textOf(cells, "currency") || headingCurrencies[amountPosition];
+    if (!rowCurrency || namesCurrency(rowCurrency, currency)) return null;
     return `The amount is in ${excerpt(rowCurrency)}, and your organization uses ${currency}.`;
   }
 
@@ -59,9 +61,9 @@ export function createRowReader({ columns, mapping, currency }) {
     const report = (field, cell, what) =>
       problems.push({ field, message: `${IMPORT_FIELD_LABELS[field]} “${excerpt(cellText(cell))}” ${what}.` });
 
-    for (const [field, read] of OPTIONAL_FIELDS) {
+    for (const [field, read] of optionalFieldReaders) {
       for (const cell of candidatesFor(cells, field)) {
-        const { value, error, remark } = checked(field, read(cell, currency));
+        const { value, error, remark } = checked(field, read(cell));
         if (error) {
           report(field, cell, `is left out. ${error}`);
           continue;

@@ -4,6 +4,7 @@ const TOTAL_LABEL =
   /^(grand |sub ?)?(totals?|sum|summe|gesamt|average|count)( (value|amount|pipeline|prospects|records|rows|\d+))*$/;
 const FOOTNOTE =
   /^((exported|generated|printed|downloaded) (on|by|from|at|\d)|(source|notes?):|page \d|\d+ (rows|records)\b|confidential( information|$)|copyright [©(\d]|©|# )/i;
+const DIVIDING_LINE = /^[-–—_=*`~.:]+$/;
 
 // "Total Wellness" is a prospect, and so is a "Total" with an email address or a stage.
 function isTotal([label, ...others]) {
@@ -19,6 +20,7 @@ export function strayRowReason({ cells }, header) {
   const texts = filledTexts(cells);
   if (isTotal(texts)) return "This row is a total.";
   if (texts.length === 1 && FOOTNOTE.test(texts[0])) return "This row is a note about the list.";
+  if (DIVIDING_LINE.test(texts.join(""))) return "This row is a dividing line.";
   if (!header) return null;
 
   if (repeatsHeader(cells, header)) return "This row repeats the headings.";
