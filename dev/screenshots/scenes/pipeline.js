@@ -41,7 +41,7 @@ export default [
   { name: "empty", as: "newcomer", show: tapping() },
   { name: "no-matches", as: "agent", show: (app) => search(app, "zebra", "No matches") },
   { name: "status-filter", as: "agent", show: tapping("Show: Any status") },
-  { name: "team", as: "manager", show: tapping("Owner: Mine", "My team") },
+  { name: "team", as: "manager", show: tapping("Owner: Mine", "Team") },
   { name: "detail", as: "agent", height: 1400, show: onProspect("Harbor Dental") },
   { name: "detail-won", as: "agent", show: onProspect("June Keller") },
   { name: "move", as: "agent", show: onProspect("Harbor Dental", "Stage: Proposal") },

@@ -20,18 +20,25 @@ async function addThreeProspects() {
 async function openTeamPipeline() {
   const phone = await openPipeline(firm.manager);
   await phone.tap("Owner: Mine");
-  await phone.tap("My team");
+  await phone.tap("Team");
   await phone.see("Tobin Marsk");
   return phone;
 }
 
 test("an empty pipeline offers to add a prospect", async () => {
   const phone = await openPipeline(firm.agent);
-  await phone.see("Import from a spreadsheet");
   await phone.tap("Add a prospect");
 
   await phone.see("Save prospect");
   expect(phone.title()).toBe("New prospect");
+});
+
+test("an empty pipeline leads to the import", async () => {
+  const phone = await openPipeline(firm.agent);
+  await phone.tap("Import from a spreadsheet");
+
+  await phone.stopSeeing("Add a prospect");
+  expect(phone.title()).toBe("Import prospects");
 });
 
 test("a prospect without a phone has no call button", async () => {

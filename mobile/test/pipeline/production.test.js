@@ -79,7 +79,7 @@ test("a manager's list totals the team's sales and names each prospect and selle
   await create(firm.colleague, "/production", { amount: 50000, date: "2026-12-31" });
   const phone = await openPipeline(firm.manager);
   await phone.tap("Owner: Mine");
-  await phone.tap("My team");
+  await phone.tap("Team");
   await phone.tap("Production");
 
   await phone.see("December 2026");

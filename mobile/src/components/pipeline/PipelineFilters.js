@@ -1,9 +1,8 @@
 import { QUIET_AFTER_DAYS } from "@fieldpace/rules/pipeline/nextStep";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { StyleSheet, Text, View } from "react-native";
-import { colors, sizes, spacing, textStyles } from "../../constants/theme";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/theme";
+import Button from "../basics/Button";
 import DropdownChip from "../basics/DropdownChip";
-import Touchable from "../basics/Touchable";
 
 const ATTENTION_OPTIONS = [
   { value: null, label: "Any status" },
@@ -28,16 +27,12 @@ export default function PipelineFilters({ owner, ownerOptions, attention, onChan
         title="Show"
         value={attention}
       />
-      <Touchable onPress={onOpenProduction} style={styles.link}>
-        <Text style={[textStyles.strong, styles.linkText]}>Production</Text>
-        <ChevronRight color={colors.accent} size={17} />
-      </Touchable>
+      <Button label="Production" onPress={onOpenProduction} style={styles.link} variant="link" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.betweenChips },
-  link: { flexDirection: "row", alignItems: "center", minHeight: sizes.touchTarget, marginLeft: "auto" },
-  linkText: { color: colors.accent }
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.betweenChips },
+  link: { marginLeft: "auto" }
 });

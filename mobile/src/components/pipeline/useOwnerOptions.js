@@ -12,7 +12,7 @@ export function useOwnerOptions() {
 
   return [
     { value: user.id, label: "Mine" },
-    { value: WHOLE_TEAM, label: user.role === "admin" ? "Everyone" : "My team" },
+    { value: WHOLE_TEAM, label: user.role === "admin" ? "Everyone" : "Team" },
     ...overseen.map(({ id, name, active }) => ({ value: id, label: name, detail: active ? undefined : "Deactivated" }))
   ];
 }
