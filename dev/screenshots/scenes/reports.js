@@ -14,7 +14,7 @@ async function showLastMonth(app) {
 
 export default [
   reportScene("team", "manager", showLastMonth),
-  reportScene("team-whole", "manager", showLastMonth, { height: 2700 }),
+  reportScene("team-whole", "manager", showLastMonth, { height: 2850 }),
   reportScene("agent-week", "agent", (app) => app.tap("Week"), { height: 2200 }),
   reportScene("scopes", "admin", (app) => app.tap("Report for: Whole firm")),
   reportScene("custom-period", "agent", (app) => app.tap("Custom")),

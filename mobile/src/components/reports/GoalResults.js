@@ -36,12 +36,12 @@ function GoalResult({ goal, showsOwner, isReadOnly }) {
   const ownerName = useSelector((state) => showsOwner && selectUsersById(state)[goal.ownerId]?.name);
   const tone = STANDING_TONES[goal.standing];
   const dates = periodText({ from: goal.startDate, to: goal.endDate }, today);
-  const detail = dotted(ownerName, goalScoreText(goal, goal.actual, currency), dates);
+  const detail = dotted(goalScoreText(goal, goal.actual, currency), dates);
 
   return (
     <Touchable onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })} style={styles.result}>
       <View style={styles.top}>
-        <RowText detail={detail} numberOfLines={2} title={goal.title} />
+        <RowText detail={detail} numberOfLines={2} title={dotted(ownerName, goal.title)} />
         <Badge label={STANDING_LABELS[goal.standing]} tone={tone} />
       </View>
       <PercentBar elapsedPercent={goal.elapsedPercent} percent={goal.percent} tone={tone} />
