@@ -9,9 +9,10 @@ const UNREACHABLE = {
 };
 
 export default function ErrorState({ error, onRetry }) {
-  const wording = error.isUnreachable
-    ? UNREACHABLE
-    : { icon: TriangleAlert, title: "This did not load", message: error.message };
+  const wording =
+    error.status === undefined
+      ? UNREACHABLE
+      : { icon: TriangleAlert, title: "This did not load", message: error.message };
 
   return <EmptyState actionLabel="Try again" onAction={onRetry} tone="warning" {...wording} />;
 }

@@ -1,6 +1,6 @@
 import ChipRow from "../basics/ChipRow";
-import FieldFrame from "./FieldFrame";
-import { useField } from "./useField";
+import FieldFrame from "./parts/FieldFrame";
+import { useField } from "./parts/useField";
 
 export default function ChipsField({ form, name, label, hint, options, isMultiple, isClearable, onChange }) {
   const field = useField(form, name);

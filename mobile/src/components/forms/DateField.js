@@ -3,8 +3,8 @@ import dayjs from "dayjs";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
 import { dayText } from "../../utils/dateText";
-import DateTimeBox from "./DateTimeBox";
-import { useField } from "./useField";
+import DateTimeBox from "./parts/DateTimeBox";
+import { useField } from "./parts/useField";
 
 export default function DateField({ form, name, label, hint, minimumDay, maximumDay, onChange }) {
   const field = useField(form, name);

@@ -6,10 +6,10 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectQuickDueDays, suggestDueTime, withTimeOfDay } from "../../store/tasks/dueTimes";
 import { dayText, timeText } from "../../utils/dateText";
 import ChipRow from "../basics/ChipRow";
-import DateTimeBox from "./DateTimeBox";
-import FieldFrame from "./FieldFrame";
+import DateTimeBox from "./parts/DateTimeBox";
+import FieldFrame from "./parts/FieldFrame";
 import FieldRow from "./FieldRow";
-import { useField } from "./useField";
+import { useField } from "./parts/useField";
 
 const NO_DATE = { value: null, label: "No date" };
 const COLUMN_WIDTHS = [124, 90, 98];

@@ -1,5 +1,5 @@
 import { useFormState } from "react-hook-form";
-import ErrorText from "./ErrorText";
+import ErrorText from "./parts/ErrorText";
 
 // What went wrong with the form as a whole. `mentionsFields` is for a Save that stays in view while a field with an
 // error is scrolled out of it.

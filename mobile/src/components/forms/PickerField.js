@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
 import ValueRow from "../rows/ValueRow";
-import ErrorText from "./ErrorText";
-import { useField } from "./useField";
+import ErrorText from "./parts/ErrorText";
+import { useField } from "./parts/useField";
 
 function chosenText(options, values) {
   const labels = options.filter((option) => values.includes(option.value)).map((option) => option.label);

@@ -1,8 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
-import PickerBox from "./PickerBox";
-import { useField } from "./useField";
+import PickerBox from "./parts/PickerBox";
+import { useField } from "./parts/useField";
 
 export default function SelectField({ form, name, label, options, ...boxProps }) {
   const field = useField(form, name);

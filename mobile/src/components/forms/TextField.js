@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, surfaces, tones } from "../../constants/theme";
-import FieldFrame from "./FieldFrame";
-import { useField } from "./useField";
+import FieldFrame from "./parts/FieldFrame";
+import { useField } from "./parts/useField";
 
 const LIGHT = {
   idle: colors.inputBorder,

@@ -7,7 +7,7 @@ import ChipRow from "../../components/basics/ChipRow";
 import SegmentedSwitch from "../../components/basics/SegmentedSwitch";
 import ChipsField from "../../components/forms/ChipsField";
 import DateField from "../../components/forms/DateField";
-import FieldFrame from "../../components/forms/FieldFrame";
+import FieldFrame from "../../components/forms/parts/FieldFrame";
 import WholeNumberField from "../../components/forms/WholeNumberField";
 import { useTally } from "../../components/home/useTally";
 import FormPage from "../../components/layout/FormPage";

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { selectOverseenUsers, selectTeams } from "../../../store/records/organizationSelectors";
 import { selectMyId } from "../../../store/session/sessionSlice";
 import ChipRow from "../../basics/ChipRow";
-import FieldFrame from "../../forms/FieldFrame";
+import FieldFrame from "../../forms/parts/FieldFrame";
 import OwnerField from "../../forms/OwnerField";
 import RowGroup from "../../rows/RowGroup";
 

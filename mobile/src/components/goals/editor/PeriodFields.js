@@ -7,7 +7,7 @@ import { selectOrganization } from "../../../store/records/organizationSelectors
 import ChipRow from "../../basics/ChipRow";
 import ChipsField from "../../forms/ChipsField";
 import DateField from "../../forms/DateField";
-import FieldFrame from "../../forms/FieldFrame";
+import FieldFrame from "../../forms/parts/FieldFrame";
 import FieldRow from "../../forms/FieldRow";
 import { REPEAT_LABELS } from "../repeatLabels";
 

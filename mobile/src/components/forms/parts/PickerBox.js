@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from "react-native";
-import { colors, surfaces, tones } from "../../constants/theme";
-import Touchable from "../basics/Touchable";
+import { colors, surfaces, tones } from "../../../constants/theme";
+import Touchable from "../../basics/Touchable";
 import FieldFrame from "./FieldFrame";
 
 // Looks like an input, and opens a picker.

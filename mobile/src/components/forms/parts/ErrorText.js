@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, Text } from "react-native";
-import { tones } from "../../constants/theme";
+import { tones } from "../../../constants/theme";
 
 export default function ErrorText({ message, isDark, style }) {
   useEffect(() => {

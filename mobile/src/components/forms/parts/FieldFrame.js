@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
-import { colors, textStyles } from "../../constants/theme";
+import { colors, textStyles } from "../../../constants/theme";
 import ErrorText from "./ErrorText";
 
 // A label above a control, and its error or else its hint below.

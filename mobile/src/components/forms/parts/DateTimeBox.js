@@ -2,7 +2,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { use } from "react";
 import { Keyboard } from "react-native";
-import FieldRow, { OpenPickerContext } from "./FieldRow";
+import FieldRow, { OpenPickerContext } from "../FieldRow";
 import PickerBox from "./PickerBox";
 
 function BoxInRow({ mode, value, minimumDate, maximumDate, onPick, ...boxProps }) {
