@@ -15,7 +15,7 @@ import recordsSlice from "./records/recordsSlice";
 import answersSlice from "./server/answersSlice";
 import sessionSlice, { sessionEnded } from "./session/sessionSlice";
 import { endSession, whenStarted } from "./session/sessionThunks";
-import connectionSlice, { noteReachable, slowCallsChanged } from "./sync/connectionSlice";
+import connectionSlice, { slowCallsChanged } from "./sync/connectionSlice";
 import { syncNow } from "./sync/syncThunks";
 import watchConnection from "./sync/watchConnection";
 
@@ -46,7 +46,6 @@ export function createAppStore({ apiUrl, device }) {
     apiUrl,
     device,
     listener: {
-      onReachable: (isReachable) => store.dispatch(noteReachable(isReachable)),
       onSlowCalls: (change) => store.dispatch(slowCallsChanged(change)),
       onServerTime: (times) => store.dispatch(correctClock(times)),
       onTokens: signInStorage.saveTokens,

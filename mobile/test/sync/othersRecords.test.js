@@ -1,5 +1,7 @@
 import { answerKey, selectAnswer } from "../../src/store/server/answersSlice";
 import { loadAnswer, loadNextPage } from "../../src/store/server/serverThunks";
+import { selectIsOffline } from "../../src/store/sync/connectionSlice";
+import { unreachable } from "../fakes/network";
 import { create, newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
 import { storedText } from "./syncHelpers";
@@ -45,4 +47,13 @@ test.each([
   await phone.synced();
 
   expect(storedText(phone)).not.toContain("Private matter");
+});
+
+test("one route that fails does not put the phone offline", async () => {
+  phone.device.network.intercept((request, send) =>
+    request.url === "/tasks" ? Promise.reject(unreachable(request)) : send()
+  );
+  await phone.dispatch(loadAnswer("/tasks"));
+
+  expect(phone.select(selectIsOffline)).toBe(false);
 });

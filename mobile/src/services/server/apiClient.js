@@ -6,7 +6,7 @@ const SLOW_AFTER_MS = 1000;
 // Our server stamps every answer. One without the stamp comes from a proxy or a hotel's login page.
 const TIME_HEADER = "fieldpace-time";
 
-// The one way to the server. `listener` hears of the connection, the server's clock and the sign-in.
+// The one way to the server. `listener` hears of slow calls, the server's clock and the sign-in.
 export function createApiClient({ apiUrl, device, listener }) {
   const http = axios.create({
     baseURL: apiUrl,
@@ -36,7 +36,6 @@ export function createApiClient({ apiUrl, device, listener }) {
     const response = await fetchResponse(config);
     if (config.signal?.aborted) throw new ServerError();
 
-    listener.onReachable(response !== null && response.status < 500);
     if (response) listener.onServerTime({ sentAt, serverTime: Date.parse(response.headers[TIME_HEADER]) });
     if (!response || response.status >= 400) throw new ServerError(response);
     return response.data;

@@ -37,7 +37,8 @@ function updateAnswer(key, fetchData) {
     } catch ({ message, status, isUnreachable }) {
       if (!isWanted()) return;
       dispatch(answerFailed({ key, error: { message, status, isUnreachable } }));
-      if (!isUnreachable) await session.storage.saveAnswer(key, null);
+      if (isUnreachable) dispatch(syncNow());
+      else await session.storage.saveAnswer(key, null);
     }
   };
 }

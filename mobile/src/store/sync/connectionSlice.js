@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+// Offline means that syncing fails. One screen's failed call does not decide it.
 const connectionSlice = createSlice({
   name: "connection",
   initialState: { isOffline: false, slowCalls: 0 },

@@ -5,6 +5,7 @@ import { selectMe, selectViewer } from "../records/organizationSelectors";
 import { pagePulled } from "../records/recordsSlice";
 import { answersCleared } from "../server/answersSlice";
 import { selectMyId } from "../session/sessionSlice";
+import { noteReachable } from "./connectionSlice";
 
 // Everything that decides what the user may see of other people.
 function selectReach(state) {
@@ -16,6 +17,7 @@ function sendOldestEdit() {
   return async (dispatch, getState, { api, session: { storage } }) => {
     const [edit] = selectWaitingEdits(getState());
     const { record, refusal } = await sendEdit(api, edit);
+    dispatch(noteReachable(true));
 
     if (refusal) {
       // What the user typed stays. The rest of the record goes, since it may no longer be theirs to see.
@@ -37,6 +39,7 @@ function pull() {
     do {
       const reach = selectReach(getState());
       page = await api.call({ url: "/sync", params: { since: getState().records.cursor } });
+      dispatch(noteReachable(true));
       if (page.reset) await storage.clearCopies();
       dispatch(pagePulled(page));
 
@@ -75,6 +78,7 @@ export function syncOnce() {
       await dispatch(reportTimeZone());
       return true;
     } catch (error) {
+      if (error.isUnreachable) dispatch(noteReachable(false));
       if (!(error instanceof ServerError)) dispatch(editNotStored());
       return false;
     }
