@@ -41,7 +41,8 @@ for (const [change, number, sentence] of [
   [{}, 1, "1 more call today"],
   [{ activityTypeId: null }, 5, "5 more activities today"],
   [{ metric: "productionCount" }, 2, "2 more sales today"],
-  [{ metric: "productionAmount" }, 1250_00, "$1,250 more today"]
+  [{ metric: "productionAmount" }, 1250_00, "$1,250 more today"],
+  [{ metric: "productionAmount" }, 1011_27, "$1,012 more today"]
 ]) {
   test(`the sentence can read "${sentence}"`, () => {
     assert.equal(todaysNumberText({ ...CALLS, ...change }, number, FIRM), sentence);

@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute, useNavigationState } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import SyncFrame from "../components/sync/SyncFrame";
@@ -6,13 +7,15 @@ import TabNavigator from "./TabNavigator";
 
 export default function Tabs() {
   const insets = useSafeAreaInsets();
+  // A report is only read, and the plus would cover its column of figures.
+  const isOnReports = useNavigationState(({ routes }) => getFocusedRouteNameFromRoute(routes[0]) === "Reports");
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <SyncFrame>
         <TabNavigator />
       </SyncFrame>
-      <QuickMenu />
+      {!isOnReports && <QuickMenu />}
     </View>
   );
 }

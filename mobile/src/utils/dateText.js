@@ -39,12 +39,13 @@ export function nearDayText(day, today) {
   return NEAR_DAYS[daysBetween(today, day)] ?? dayText(day, today);
 }
 
-// "11–17 Jan", "25 Jan – 7 Feb" or "28 Dec 2026 – 3 Jan 2027"
+// "11–17 Jan", "28 Dec – 3 Jan" or "1 Jul 2026 – 30 Jun 2027"
 export function dayRangeText(from, to, today) {
   const start = dayjs(from);
   if (from === to) return shortDayText(to, today);
   if (start.isSame(to, "month")) return `${start.date()}–${shortDayText(to, today)}`;
-  if (start.isSame(to, "year")) return `${shortDayText(from)} – ${shortDayText(to, today)}`;
+  const isYearPlain = start.isSame(to, "year") || start.add(1, "month").isAfter(to);
+  if (isYearPlain) return `${shortDayText(from)} – ${shortDayText(to, today)}`;
   return `${start.format("D MMM YYYY")} – ${dayjs(to).format("D MMM YYYY")}`;
 }
 

@@ -1,4 +1,4 @@
-import { spreadPositions, tickText, valueTicks } from "../../src/components/charts/chartAxes";
+import { spreadPositions, tickAbove, tickText, valueTicks } from "../../src/components/charts/chartAxes";
 
 test.each([
   [125, [0, 50, 100]],
@@ -15,6 +15,10 @@ test.each([
   ["¥2M", 2_000_000, "JPY"]
 ])("a tick can read %s", (text, value, currency) => {
   expect(tickText(value, currency)).toBe(text);
+});
+
+test.each([1, 7, 124, 150, 8_400_00])("the scale above a column of %d ends on a labelled tick", (value) => {
+  expect(valueTicks(tickAbove(value)).at(-1)).toBeGreaterThanOrEqual(value);
 });
 
 test("a month's days get four evenly spaced labels", () => {

@@ -1,3 +1,4 @@
+import { CURRENCIES } from "../currencies.js";
 import { briefMoneyText, numberText } from "../money.js";
 
 export const STANDING_LABELS = {
@@ -46,9 +47,15 @@ export function goalScoreText(goal, actual, currency) {
   return `${goalValueText(goal, actual, currency)} / ${goalValueText(goal, goal.target, currency)}`;
 }
 
+// A day's share of a goal. Nobody plans a day in cents, so money rounds up to "$1,012".
+export function dayShareText(goal, share, currency) {
+  const unit = goal.metric === "productionAmount" ? 10 ** CURRENCIES[currency].decimals : 1;
+  return goalValueText(goal, Math.ceil(share / unit) * unit, currency);
+}
+
 // "14 more calls today", or "$1,250 more today".
 export function todaysNumberText(goal, number, { activityTypes, currency }) {
-  const value = goalValueText(goal, number, currency);
+  const value = dayShareText(goal, number, currency);
   if (goal.metric === "productionAmount") return `${value} more today`;
   return `${value} more ${countedNoun(goal, number, activityTypes)} today`;
 }

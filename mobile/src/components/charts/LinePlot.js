@@ -28,25 +28,20 @@ function FilledLine({ points, baseline, hasRoomForDots }) {
 }
 
 // The drawn part of a LineChart. It fills its parent, with `highest` at the top and `lastPosition` at the right.
-export default function LinePlot({ values, lastPosition, highest, ticks, guideEnd }) {
+export default function LinePlot({ values, lastPosition, highest, guideEnd }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const at = (position, value) => ({
     x: BLEED + (width * position) / lastPosition,
     y: BLEED + height * (1 - value / highest)
   });
-  const across = (from, to) => pathThrough([at(0, from), at(lastPosition, to)]);
+  const guidePath = pathThrough([at(0, 0), at(lastPosition, guideEnd)]);
 
   return (
     <View style={styles.plot} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <Canvas style={styles.canvas}>
-        {ticks.map((tick) => (
-          <Path key={tick} path={across(tick, tick)} style="stroke" strokeWidth={1} color={colors.track} />
-        ))}
-        {guideEnd !== undefined && (
-          <Path path={across(0, guideEnd)} style="stroke" strokeWidth={1.2} color={colors.secondary}>
-            <DashPathEffect intervals={[5, 4]} />
-          </Path>
-        )}
+        <Path path={guidePath} style="stroke" strokeWidth={1.2} color={colors.secondary}>
+          <DashPathEffect intervals={[5, 4]} />
+        </Path>
         {values.length > 0 && (
           <FilledLine
             points={values.map((value, position) => at(position, value))}

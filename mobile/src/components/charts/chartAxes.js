@@ -8,11 +8,21 @@ const SHORT_FORMS = [
   { size: 1e3, suffix: "k" }
 ];
 
-// Round, whole values from zero up to at most `highest`: 0, 50 and 100 for 125.
-export function valueTicks(highest) {
+function tickStep(highest) {
   const smallestStep = Math.max(1, highest / MAX_TICK_GAPS);
   const magnitude = 10 ** Math.floor(Math.log10(smallestStep));
-  const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((candidate) => candidate >= smallestStep);
+  return [1, 2, 5, 10].map((factor) => factor * magnitude).find((candidate) => candidate >= smallestStep);
+}
+
+// The first round value that is at least `value`: 150 for 125.
+export function tickAbove(value) {
+  const step = tickStep(value);
+  return Math.ceil(value / step) * step;
+}
+
+// Round, whole values from zero up to at most `highest`: 0, 50 and 100 for 125.
+export function valueTicks(highest) {
+  const step = tickStep(highest);
   return Array.from({ length: Math.floor(highest / step) + 1 }, (_, index) => index * step);
 }
 

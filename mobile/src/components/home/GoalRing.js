@@ -1,4 +1,4 @@
-import { goalScoreText, goalValueText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
+import { dayShareText, goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, Text, useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
@@ -12,7 +12,7 @@ const WIDEST = 150;
 
 function todayNote({ goal, status, stillToday }, currency) {
   if (status === "achieved") return "Achieved";
-  return stillToday > 0 ? `${goalValueText(goal, stillToday, currency)} more today` : "Done for today";
+  return stillToday > 0 ? `${dayShareText(goal, stillToday, currency)} more today` : "Done for today";
 }
 
 export default function GoalRing({ tracked, isReadOnly }) {

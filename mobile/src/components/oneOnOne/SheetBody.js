@@ -1,3 +1,4 @@
+import { daysBetween } from "@fieldpace/rules/days";
 import { splitCommitments } from "@fieldpace/rules/reports/commitments";
 import { useState } from "react";
 import { Text } from "react-native";
@@ -12,10 +13,18 @@ import Button from "../basics/Button";
 import Card from "../basics/Card";
 import SectionTitle from "../basics/SectionTitle";
 import HeaderAction from "../layout/HeaderAction";
+import GoalResults from "../reports/GoalResults";
 import CommitmentDialog from "./CommitmentDialog";
 import CommitmentList from "./CommitmentList";
 import QuietProspects from "./QuietProspects";
 import WeekResults from "./WeekResults";
+
+// The review is about the week, so monthly and longer goals come further down, unless the agent has no others.
+function splitGoals(goals) {
+  const isShort = ({ startDate, endDate }) => daysBetween(startDate, endDate) < 7;
+  if (!goals.some(isShort)) return { leading: goals, longer: [] };
+  return { leading: goals.filter(isShort), longer: goals.filter((goal) => !isShort(goal)) };
+}
 
 function Nothing({ children }) {
   return (
@@ -30,6 +39,7 @@ export default function SheetBody({ agent, answer: { data, revision, fetchedAt }
   const { isSharing, share } = useSharing();
   const [isAdding, setIsAdding] = useState(false);
   const { reviewed, ahead } = splitCommitments(sheet.commitments, sheet.to);
+  const goals = splitGoals(sheet.goals);
   const quietCount = sheet.quietProspects.count;
 
   return (
@@ -41,11 +51,20 @@ export default function SheetBody({ agent, answer: { data, revision, fetchedAt }
       {reviewed.length === 0 && <Nothing>No commitment was due last week</Nothing>}
 
       <SectionTitle title="Against goals" />
-      <WeekResults sheet={sheet} />
+      <WeekResults goals={goals.leading} sheet={sheet} />
 
       <SectionTitle note={quietCount > 0 && countText(quietCount, "prospect")} title="Gone quiet" />
       <QuietProspects prospects={sheet.quietProspects.items} />
       {quietCount === 0 && <Nothing>No prospect has gone quiet</Nothing>}
+
+      {goals.longer.length > 0 && (
+        <>
+          <SectionTitle title="Longer goals" />
+          <Card>
+            <GoalResults goals={goals.longer} isReadOnly />
+          </Card>
+        </>
+      )}
 
       {ahead.length > 0 && <SectionTitle title="Agreed for next time" />}
       <CommitmentList commitments={ahead} today={sheet.today} />

@@ -19,7 +19,7 @@ function ratioTone({ own, team }) {
   return own * WIDE_GAP <= team ? "success" : undefined;
 }
 
-export default function WeekResults({ sheet: { goals, calls, callsPerMeeting, production } }) {
+export default function WeekResults({ goals, sheet: { calls, callsPerMeeting, production } }) {
   const currency = useSelector(selectCurrency);
 
   return (

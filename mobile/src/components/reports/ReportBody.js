@@ -39,7 +39,7 @@ export default function ReportBody({ report, scope, fetchedAt, onOpenAgent }) {
       {!hasActivity(report) && <Notice message={NO_ACTIVITY} />}
       <ActivityFigures onOpenTasks={onOpenTasks} report={report} />
       {scope.isTeam && report.agents.length > 0 && <AgentComparison agents={report.agents} onOpenAgent={onOpenAgent} />}
-      {hasTrend(report.trend) && <TrendChart today={today} trend={report.trend} />}
+      {hasTrend(report.trend) && <TrendChart trend={report.trend} />}
       {report.calls.dials > 0 && <CallFigures calls={report.calls} onOpenTasks={onOpenTasks} />}
       <ConversionFigures conversion={report.conversion} />
       {report.products.length > 0 && <ProductFigures onOpenSales={onOpenSales} products={report.products} />}

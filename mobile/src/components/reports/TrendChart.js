@@ -7,7 +7,7 @@ import { countText } from "../../utils/countText";
 import { shortDayText } from "../../utils/dateText";
 import { periodText } from "../../utils/reportText";
 import DropdownChip from "../basics/DropdownChip";
-import LineChart from "../charts/LineChart";
+import ColumnChart from "../charts/ColumnChart";
 import { spreadPositions } from "../charts/chartAxes";
 import ReportCard from "./ReportCard";
 
@@ -29,14 +29,12 @@ function labelsOf({ unit, steps }) {
   }));
 }
 
-export default function TrendChart({ trend, today }) {
+export default function TrendChart({ trend }) {
   const currency = useSelector(selectCurrency);
   const [chosenMeasure, setMeasure] = useState(null);
   const measure = chosenMeasure ?? (trend.steps.some((step) => step.activity > 0) ? "activity" : "production");
   const isMoney = measure === "production";
 
-  // Days still to come are left blank rather than drawn as a fall to zero.
-  const lastDrawn = trend.steps.findLastIndex((step) => step.from <= today || step[measure] > 0);
   const best = trend.steps.reduce((leader, step) => (step[measure] > leader[measure] ? step : leader));
   const bestText = isMoney
     ? briefMoneyText(best.production, currency)
@@ -49,12 +47,11 @@ export default function TrendChart({ trend, today }) {
       corner={<DropdownChip onChange={setMeasure} options={MEASURES} title="Trend of" value={measure} />}
       title="Trend"
     >
-      <LineChart
+      <ColumnChart
         currency={isMoney ? currency : undefined}
         labels={labelsOf(trend)}
-        positionCount={trend.steps.length}
         summary={`Chart of ${measure} by ${trend.unit}`}
-        values={trend.steps.slice(0, Math.max(1, lastDrawn + 1)).map((step) => step[measure])}
+        values={trend.steps.map((step) => step[measure])}
       />
     </ReportCard>
   );

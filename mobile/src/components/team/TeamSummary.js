@@ -19,10 +19,9 @@ function detailsText(agents) {
   const withGoals = agents.filter((agent) => agent.goalCount > 0);
   const aimlessCount = agents.length - withGoals.length;
   return dotted(
-    withGoals.length > 0 && `Mean attainment ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}%`,
-    idleCount > 0 &&
-      `${countText(idleCount, "has", "have")} had no activity for ${IDLE_AFTER_WORKDAYS} workdays or more`,
-    aimlessCount > 0 && `${countText(aimlessCount, "has", "have")} no running goal`
+    withGoals.length > 0 && `Goals ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}% done on average`,
+    idleCount > 0 && `${idleCount} inactive for ${IDLE_AFTER_WORKDAYS}+ workdays`,
+    aimlessCount > 0 && `${aimlessCount} with no running goal`
   );
 }
 

@@ -59,8 +59,8 @@ export default function HomeScreen() {
     <TabPage title="Today">
       <ScrollPage {...refresh}>
         <AnswerView answer={totals}>{(data) => <Scoreboard goals={goals} {...data} />}</AnswerView>
-        {!isReadOnly && <NotificationOffer />}
         <TodaysTasks {...tasks} isReadOnly={isReadOnly} />
+        {!isReadOnly && <NotificationOffer />}
       </ScrollPage>
     </TabPage>
   );

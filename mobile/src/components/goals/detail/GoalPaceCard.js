@@ -1,5 +1,5 @@
 import { actualOf, goalGains } from "@fieldpace/rules/goals/actual";
-import { goalValueText } from "@fieldpace/rules/goals/goalText";
+import { dayShareText, goalValueText } from "@fieldpace/rules/goals/goalText";
 import { isRunning } from "@fieldpace/rules/goals/progress";
 import { todaysNumber, workdaysLeft } from "@fieldpace/rules/goals/todaysNumber";
 import { numberText } from "@fieldpace/rules/money";
@@ -16,21 +16,18 @@ const LEAST_DIGITS = 8;
 
 // What is still to do while a goal can be reached, and how it went once it is reached or over.
 function tilesFor(goal, gains, { today, workdays, currency }) {
-  const valueTile = (label, value, tone) => ({ label, value: goalValueText(goal, value, currency), tone });
+  const valueTile = (label, value) => ({ label, value: goalValueText(goal, value, currency) });
+  const shareTile = (label, share) => ({ label, value: dayShareText(goal, share, currency), tone: "accent" });
   const workdaysTile = (label, from) => ({ label, value: numberText(workdaysLeft(goal, from, workdays)) });
   const left = goal.target - actualOf(gains);
 
   if (today < goal.startDate) {
     const share = todaysNumber(goal, gains, goal.startDate, workdays);
-    return [valueTile("Each workday", share, "accent"), workdaysTile("Workdays", goal.startDate)];
+    return [shareTile("Each workday", share), workdaysTile("Workdays", goal.startDate)];
   }
   if (left > 0 && isRunning(goal, today)) {
     const stillToday = todaysNumber(goal, gains, today, workdays);
-    return [
-      valueTile("To go", left),
-      valueTile("Still today", stillToday, "accent"),
-      workdaysTile("Workdays left", today)
-    ];
+    return [valueTile("To go", left), shareTile("Still today", stillToday), workdaysTile("Workdays left", today)];
   }
   const bestDay = Math.max(0, ...Object.values(gains));
   return [valueTile(left > 0 ? "Short by" : "Over target", Math.abs(left)), valueTile("Best day", bestDay)];
