@@ -4,7 +4,7 @@ import { TASK_DEFAULTS } from "@fieldpace/rules/validation/task";
 import { openDiary } from "./diary.js";
 
 // One agent's records, and the ways to add to them as the app would.
-export function openBook({ random, timeline, organization, types, stages }, { user, manager, strength }) {
+export function openBook({ random, timeline, organization, types, stages }, { user, manager, ...habits }) {
   const rows = { goals: [], series: [], prospects: [], moves: [], sales: [], tasks: [] };
   const ownership = { orgId: organization.id, ownerId: user.id };
 
@@ -48,10 +48,10 @@ export function openBook({ random, timeline, organization, types, stages }, { us
   return {
     user,
     manager,
-    strength,
+    ...habits,
     rows,
     record,
-    ...openDiary({ random, timeline }, strength),
+    ...openDiary({ random, timeline }, habits),
     addTask,
     addTally,
     addProspect,

@@ -7,12 +7,13 @@ const TALLY_SHARES = { call: 0.86, meeting: 0.02, followUp: 0.08, referral: 0.04
 const OUTCOME_SHARES = { none: 0.45, noAnswer: 0.25, leftMessage: 0.15, spoke: 0.11, booked: 0.04 };
 const DAYS_BEFORE_GIVING_UP = 7;
 
-// A task that has come due is usually done. If not, it is overdue for a week and then cancelled.
+// A task that has come due is usually done. If not, it is overdue until it is cancelled, which takes weak agents longer.
 function addPlannedTask({ random, timeline }, book, task, reliability) {
   const { due } = task;
-  if (due.at < timeline.now && random.chance(reliability)) return book.addTask({ ...task, done: due });
+  const isDoneInTime = book.isPunctual || (!book.daysOff.has(due.day) && random.chance(reliability));
+  if (due.at < timeline.now && isDoneInTime) return book.addTask({ ...task, done: due });
 
-  const isGivenUp = daysBetween(due.day, timeline.today) > DAYS_BEFORE_GIVING_UP;
+  const isGivenUp = daysBetween(due.day, timeline.today) > DAYS_BEFORE_GIVING_UP / book.strength ** 3;
   book.addTask({ ...task, status: isGivenUp ? "cancelled" : "open" });
 }
 

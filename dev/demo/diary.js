@@ -3,10 +3,12 @@ import { isWorkday } from "./timeline.js";
 
 // These leave room for the showcase's tasks and Friday's commitments.
 const APPOINTMENT_HOURS = [9, 11, 12, 15];
+const WORKDAYS_AWAY = 4;
 
 // When one agent works. A moment is { day, at }.
-export function openDiary({ random, timeline }, strength) {
+export function openDiary({ random, timeline }, { strength, isAway }) {
   const daysOff = new Set(timeline.workdays.filter((day) => day < timeline.today && random.chance(0.07 / strength)));
+  if (isAway) timeline.workdays.slice(-WORKDAYS_AWAY).forEach((day) => daysOff.add(day));
   const daysAtWork = timeline.workdays.filter((day) => !daysOff.has(day));
   const booked = new Set();
 
@@ -30,5 +32,5 @@ export function openDiary({ random, timeline }, strength) {
     return moment;
   }
 
-  return { momentOn, pastMoment, appointmentFrom };
+  return { daysOff, momentOn, pastMoment, appointmentFrom };
 }

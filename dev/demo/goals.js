@@ -12,7 +12,7 @@ const DAYS_IN = { week: 7, month: 30, quarter: 91 };
 const PLANS = [
   { title: "Calls", metric: "activityCount", kind: "call", repeat: "week", step: 5 },
   { title: "Meetings", metric: "activityCount", kind: "meeting", repeat: "week", step: 1, isManagers: true },
-  { title: "Monthly production", metric: "productionAmount", repeat: "month", step: 1000_00, isManagers: true }
+  { title: "Production", metric: "productionAmount", repeat: "month", step: 1000_00, isManagers: true }
 ];
 
 // The strongest agents set themselves more.

@@ -6,15 +6,17 @@ const TEAM_NAMES = ["Downtown", "Lakeside"];
 const MANAGER_NAMES = ["Dana Whitfield", "Marcus Bell"];
 
 // Strength scales how much an agent does and how often it works out. Goals are set for a strength of 1.
+// An agent who `isPunctual` lets no task slip, and one who `isAway` has logged nothing for a few workdays.
 const AGENTS = [
-  { name: "Priya Raman", strength: 1.05 },
+  { name: "Priya Raman", strength: 1.05, isPunctual: true },
   { name: "Tomás Herrera", strength: 1.3 },
   { name: "Grace Okafor", strength: 1.25 },
   { name: "Hannah Weiss", strength: 0.95 },
-  { name: "Ben Sorensen", strength: 0.6 },
+  { name: "Ben Sorensen", strength: 0.65 },
   { name: "Andre Coleman", strength: 1.1 },
   { name: "Mina Choi", strength: 0.9 },
-  { name: "Owen Gallagher", strength: 0.7 }
+  { name: "Owen Gallagher", strength: 0.7 },
+  { name: "Theo Lindgren", strength: 0.7, isAway: true }
 ];
 
 const ACTIVITY_TYPES = { call: "Call", meeting: "Meeting", followUp: "Follow-up", referral: "Referral" };
@@ -39,9 +41,9 @@ export function makeOrganization({ random, timeline }, { agentCount, passwordHas
   );
 
   const agents = Array.from({ length: agentCount }, (_, index) => {
-    const { name, strength } = AGENTS[index] ?? { strength: random.between(60, 135) / 100 };
+    const { name, ...habits } = AGENTS[index] ?? { strength: random.between(60, 135) / 100 };
     const teamIndex = index % teamCount;
-    return { user: user("agent", index, name, teams[teamIndex].id), manager: managers[teamIndex], strength };
+    return { user: user("agent", index, name, teams[teamIndex].id), manager: managers[teamIndex], ...habits };
   });
 
   return {

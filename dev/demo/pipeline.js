@@ -23,6 +23,7 @@ const STEPS = [
 
 // How often an agent of strength 1 forgets to plan a prospect's next step.
 const NEGLECT = 0.04;
+const DAYS_BEFORE_WRITING_OFF = 40;
 
 function randomProduct(random) {
   const { name, min, max } = random.pick(PRODUCTS);
@@ -46,13 +47,20 @@ function randomDetails(random) {
   };
 }
 
+// A forgotten prospect goes quiet, and in the end is written off.
+function forget({ timeline }, book, prospect, lastDay) {
+  const writtenOff = book.momentOn(addDays(lastDay, DAYS_BEFORE_WRITING_OFF), 17);
+  if (writtenOff.at < timeline.now) book.moveProspect(prospect, "Lost", writtenOff);
+}
+
 // Follows one name from its first day until it is won, lost or forgotten, or its next step lies ahead.
-function addJourney({ random, timeline }, book) {
+function addJourney(firm, book) {
+  const { random, timeline } = firm;
   let last = book.pastMoment();
   const prospect = book.addProspect(last, randomDetails(random));
 
   for (const { stage, within, odds, task } of STEPS) {
-    if (random.chance(NEGLECT / book.strength ** 2)) return;
+    if (random.chance(NEGLECT / book.strength ** 2)) return forget(firm, book, prospect, last.day);
 
     const due = book.appointmentFrom(addDays(last.day, random.between(1, within)));
     const step = { ...task, pipelineItemId: prospect.id, created: last, due };

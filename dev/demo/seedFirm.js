@@ -4,7 +4,7 @@ import { DEMO_PASSWORD } from "./logins.js";
 import { makeFirmRows } from "./makeFirmRows.js";
 
 // Totals for the whole firm. `days` is how far back its history goes.
-export const DEMO_SIZE = { agents: 8, days: 183, tasks: 28_000, prospects: 480, sales: 240, goals: 560 };
+export const DEMO_SIZE = { agents: 9, days: 183, tasks: 30_000, prospects: 540, sales: 260, goals: 630 };
 
 const ROWS_AN_INSERT = 5000;
 const UNSYNCED_TABLES = ["goal_series", "activity_log"];

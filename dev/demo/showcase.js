@@ -29,6 +29,13 @@ export function addShowcase({ timeline }, book) {
     { prospectName: "Luis Peñalto", phone: "(773) 555-0117", productType: "Term life", expectedValue: 1800_00 },
     { Contacted: 3 }
   );
+  const osei = addProspect(2, {
+    prospectName: "Miriam Osei",
+    company: "Juniper Bakery",
+    phone: "(312) 555-0109",
+    productType: "Disability",
+    expectedValue: 2100_00
+  });
   addProspect(1, {
     prospectName: "Nora Ellison",
     phone: "(847) 555-0163",
@@ -64,6 +71,7 @@ export function addShowcase({ timeline }, book) {
     },
     { title: "Call back about term quote", kind: "call", due: on(0, 14.5), pipelineItemId: penalto.id },
     { title: "Draft the seminar invitation", due: on(1, 10), createdBy: book.manager.id },
+    { title: "Introduction call", kind: "call", due: on(1, 14), pipelineItemId: osei.id },
     { title: "Order new business cards" }
   ];
   for (const task of tasks) book.addTask({ ...task, created: on(-2, 12) });

@@ -1,8 +1,4 @@
-function tapping(...names) {
-  return async (app) => {
-    for (const name of names) await app.tap(name);
-  };
-}
+import { failing, offline, tapping } from "../steps.js";
 
 function inSettings(...names) {
   return tapping("Settings", ...names);
@@ -27,24 +23,10 @@ export default [
   { name: "forgotten-password", show: tapping("Forgot your password?") },
   { name: "settings", as: "agent", show: inSettings() },
   { name: "settings-admin", as: "admin", height: 1040, show: inSettings() },
-  {
-    name: "sign-out-offline",
-    as: "manager",
-    async show(app) {
-      await app.goOffline();
-      await inSettings("Sign out")(app);
-    }
-  },
+  { name: "sign-out-offline", as: "manager", show: offline(inSettings("Sign out")) },
   { name: "profile", as: "agent", show: inSettings("Profile and workdays") },
   { name: "profile-editor", as: "agent", show: inSettings("Profile and workdays", "Edit") },
-  {
-    name: "password-offline",
-    as: "agent",
-    async show(app) {
-      await app.goOffline();
-      await inSettings("Change password", "Save password")(app);
-    }
-  },
+  { name: "password-offline", as: "agent", show: offline(inSettings("Change password", "Save password")) },
   { name: "organization", as: "admin", show: inSettings("Organization") },
   { name: "users", as: "admin", show: inSettings("Users and roles") },
   { name: "user", as: "admin", show: inSettings("Users and roles", "Agent") },
@@ -59,6 +41,8 @@ export default [
   { name: "stages-reorder", as: "admin", show: inSettings("Pipeline stages", "Reorder") },
   { name: "stage-editor", as: "admin", show: inSettings("Pipeline stages", "Proposal") },
   { name: "invites-empty", as: "newcomer", show: inSettings("Invite codes") },
+  { name: "invites-offline", as: "newcomer", show: offline(inSettings("Invite codes")) },
+  { name: "invites-failing", as: "newcomer", show: failing("/invites", inSettings("Invite codes")) },
   { name: "new-invite", as: "admin", show: inSettings("Invite codes", "New invite code") },
   { name: "invites", as: "manager", show: inSettings("Invite codes", "New invite code", "Create code", "Done") }
 ];

@@ -1,14 +1,9 @@
 import { localDayOf } from "@fieldpace/rules/days";
 import { periodAround } from "@fieldpace/rules/periods";
+import { failing, tapping } from "../steps.js";
 
 const LONG_TITLE =
   "Written premium from every group benefits, disability and long-term care case placed through the Lakeside partnership";
-
-function tapping(...names) {
-  return async (app) => {
-    for (const name of names) await app.tap(name);
-  };
-}
 
 async function addLargestGoals(app) {
   const today = localDayOf(new Date());
@@ -33,17 +28,10 @@ export default [
   { name: "ended", as: "agent", show: tapping("Goals", "Ended") },
   { name: "empty", as: "newcomer", show: tapping("Goals") },
   { name: "team", as: "manager", show: tapping("Goals", /^Whose goals/, "Whole team") },
-  {
-    name: "team-failing",
-    as: "manager",
-    async show(app) {
-      await app.failRequests("/goals");
-      await tapping("Goals", /^Whose goals/, "Whole team")(app);
-    }
-  },
+  { name: "team-failing", as: "manager", show: failing("/goals", tapping("Goals", /^Whose goals/, "Whole team")) },
   { name: "detail", as: "agent", height: 1250, show: tapping("Calls") },
-  { name: "detail-money", as: "agent", show: tapping("Monthly production") },
-  { name: "detail-ended", as: "agent", show: tapping("Goals", "Ended", "Monthly production") },
+  { name: "detail-money", as: "agent", show: tapping("Production") },
+  { name: "detail-ended", as: "agent", show: tapping("Goals", "Ended", "Production") },
   { name: "delete-series", as: "agent", show: tapping("Calls", "Delete goal") },
   { name: "editor", as: "agent", show: tapping("Calls", "Edit") },
   { name: "editor-errors", as: "agent", show: tapping("Add", "New goal", "Production", "Save goal") },

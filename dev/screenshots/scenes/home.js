@@ -1,6 +1,7 @@
 export default [
-  { name: "today", as: "agent", show: (app) => app.tap("Not now") },
+  { name: "today", as: "agent", show: (app) => app.see("Today's tasks") },
   { name: "whole", as: "agent", height: 1500, show: (app) => app.see("Today's tasks") },
+  { name: "manager", as: "manager" },
   { name: "new-organization", as: "newcomer", show: (app) => app.see("Create your first goal") },
   {
     name: "offline-tally",

@@ -1,10 +1,10 @@
+import { offline, tapping } from "../steps.js";
+
 const LONG_NAME =
   "The Right Honourable Wilhelmina Featherstonehaugh-Cholmondeley and the Trustees of the Family Settlement";
 
-function tapping(...names) {
-  return async (app) => {
-    for (const name of ["Pipeline", ...names]) await app.tap(name);
-  };
+function inPipeline(...names) {
+  return tapping("Pipeline", ...names);
 }
 
 async function search(app, text, name = text) {
@@ -37,11 +37,12 @@ async function findLongProspect(app) {
 }
 
 export default [
-  { name: "list", as: "agent", show: tapping() },
-  { name: "empty", as: "newcomer", show: tapping() },
+  { name: "list", as: "agent", show: inPipeline() },
+  { name: "empty", as: "newcomer", show: inPipeline() },
   { name: "no-matches", as: "agent", show: (app) => search(app, "zebra", "No matches") },
-  { name: "status-filter", as: "agent", show: tapping("Show: Any status") },
-  { name: "team", as: "manager", show: tapping("Owner: Mine", "Team") },
+  { name: "status-filter", as: "agent", show: inPipeline("Show: Any status") },
+  { name: "team", as: "manager", show: inPipeline("Owner: Mine", "Team") },
+  { name: "team-offline", as: "manager", show: offline(inPipeline("Owner: Mine", "Team")) },
   { name: "detail", as: "agent", height: 1400, show: onProspect("Harbor Dental") },
   { name: "detail-won", as: "agent", show: onProspect("June Keller") },
   { name: "move", as: "agent", show: onProspect("Harbor Dental", "Stage: Proposal") },
@@ -51,15 +52,15 @@ export default [
     as: "agent",
     async show(app) {
       const [harbor] = (await app.api("GET", "/pipeline-items?search=Harbor%20Dental")).items;
-      await tapping("Add", "New prospect")(app);
+      await inPipeline("Add", "New prospect")(app);
       await app.type("Phone", harbor.phone);
       await app.type("Email", "desk@");
       await app.tap("Save prospect");
     }
   },
-  { name: "production", as: "agent", show: tapping("Production") },
-  { name: "production-empty", as: "newcomer", show: tapping("Production") },
-  { name: "production-editor", as: "agent", show: tapping("Add", "Record production") },
+  { name: "production", as: "agent", show: inPipeline("Production") },
+  { name: "production-empty", as: "newcomer", show: inPipeline("Production") },
+  { name: "production-editor", as: "agent", show: inPipeline("Add", "Record production") },
   { name: "call-outcome", as: "agent", show: onProspect("Nora Ellison", "Call") },
   ...Object.entries({
     win: ["Harbor Dental", "Stage: Proposal", "Won"],

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { tapping } from "../steps.js";
 
 const LONG_TITLE =
   "Prepare the annual review for the Wróbelak-Dalcourt family trust, with the rollover forms and both illustrations signed";
@@ -24,12 +25,6 @@ async function startSwipe({ page }, title) {
   await page.mouse.move(70, y);
   await page.mouse.down();
   await page.mouse.move(200, y, { steps: 8 });
-}
-
-function tapping(...names) {
-  return async (app) => {
-    for (const name of names) await app.tap(name);
-  };
 }
 
 const openNewTask = tapping("Add", "New task");

@@ -1,16 +1,7 @@
-import { randomUUID } from "node:crypto";
-
-async function addAgent(app, name) {
-  const invite = await app.api("POST", "/invites", { role: "agent" });
-  const account = { name, email: `${randomUUID()}@example.com`, password: randomUUID(), timeZone: app.user.timeZone };
-  return (await app.api("POST", "/auth/signup", { ...account, inviteCode: invite.code })).user;
-}
+import { addMember, failing, offline, tapping } from "../steps.js";
 
 function afterTaps(name, as, taps, settings) {
-  async function show(app) {
-    for (const control of ["Team", ...taps]) await app.tap(control);
-  }
-  return { name, as, show, ...settings };
+  return { name, as, show: tapping("Team", ...taps), ...settings };
 }
 
 export default [
@@ -23,12 +14,14 @@ export default [
   afterTaps("one-on-one", "manager", ["One-on-ones"]),
   afterTaps("one-on-one-whole", "manager", ["Priya Raman", "One-on-one"], { height: 1500 }),
   afterTaps("new-commitment", "manager", ["One-on-ones", "Add a commitment"]),
+  { name: "offline", as: "manager", show: offline(tapping("Team")) },
+  { name: "one-on-one-failing", as: "manager", show: failing("/users", tapping("Team", "One-on-ones")) },
   {
     name: "newcomer-and-leaver",
     as: "newcomer",
     async show(app) {
-      await addAgent(app, "Maximiliana Featherstonehaugh-Wróbelak de la Peña");
-      const leaver = await addAgent(app, "Niall O’Varley");
+      await addMember(app, { name: "Kit Ferrow" });
+      const leaver = await addMember(app, { name: "Niall O’Varley" });
       await app.api("PATCH", `/users/${leaver.id}`, { active: false });
       await app.sync();
       await app.tap("Team");
