@@ -12,7 +12,7 @@ import { insertImportedProspects } from "../pipeline/importProspects.js";
 import { writeOnce } from "../records/writes.js";
 import { inBatches } from "./batches.js";
 import { findDuplicates } from "./duplicates.js";
-import { readInWorker } from "./readInWorker.js";
+import { readApart } from "./readApart.js";
 import { unreadableFile } from "./refusals.js";
 
 const PREVIEW_ROWS = 200;
@@ -49,7 +49,7 @@ async function readFile(db, user, { bytes = Buffer.alloc(0), query }) {
 
   const firm = await readFirm(db, user);
   const choices = readChoices(query, user, firm);
-  return { firm, choices, reading: await readInWorker({ bytes, choices, firm }) };
+  return { firm, choices, reading: await readApart({ bytes, choices, firm }) };
 }
 
 // What importing would do now: the prospects to save, every problem in the order of the rows, and the counts.

@@ -47,7 +47,7 @@ function noNameColumn({ header, rows, columns, layout }) {
   const advice = mayBeUnsplit
     ? "Check the separator, or choose which column holds them."
     : "Choose which column holds them.";
-  return skipped(header ?? rows[0], `No column of names was found. ${advice}`);
+  return { ...skipped(header ?? rows[0], `No column of names was found. ${advice}`), kind: "columns" };
 }
 
 function readProspects(table, readRow, { stages, owners }) {
