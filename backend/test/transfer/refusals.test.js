@@ -17,7 +17,7 @@ const REFUSED_FILES = [
   ["any other binary file", latin1("\x7fELF\x02\x01\x01\0\0"), /not a spreadsheet/],
   ["a Word document", zipSync({ "word/document.xml": latin1("<document/>") }), /neither \.xlsx nor CSV/],
   ["a file with an unclosed quotation mark", 'Name,Notes\nAnn,Hi\nBo,"Hi\nCy,Hi', /Row 3 has a quotation mark/],
-  ["a file of 20,001 rows", listOf(20_001), /20,001 rows, and the limit is 20,000/],
+  ["a file of 20,001 rows", listOf(20_001), /at most 20,000 rows/],
   ["a file of 1,001 columns", `${"a,".repeat(1000)}a`, /at most 1,000 columns/]
 ];
 

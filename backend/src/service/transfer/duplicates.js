@@ -12,7 +12,11 @@ function importedFields(mapping) {
 // Case and spacing make no new prospect.
 function keyOf(prospect, fields) {
   const values = fields.map((field) => prospect[field]);
-  return values.join("\0").normalize().toLowerCase().replace(/\s+/g, " ");
+  return values
+    .join("\0")
+    .normalize()
+    .toLowerCase()
+    .replace(/\s{2,}|[^\S ]/g, " ");
 }
 
 // A problem for each row that matches one of its owner's prospects, or an earlier row, in every imported field.

@@ -1,3 +1,5 @@
+import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
+import { numberText } from "@fieldpace/rules/money";
 import { ApiError, invalid } from "../errors.js";
 
 export const SAVE_AGAIN = "Save the list as .xlsx or as CSV UTF-8, and choose that file.";
@@ -8,4 +10,8 @@ export function unreadableFile(message) {
 
 export function tooLarge(message) {
   return new ApiError(413, "tooLarge", message);
+}
+
+export function tooManyRows() {
+  return tooLarge(`A file can have at most ${numberText(MAX_IMPORT_ROWS)} rows. Split this one into several.`);
 }

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import { numberText } from "@fieldpace/rules/money";
 import { invalid } from "../../errors.js";
-import { SAVE_AGAIN, tooLarge, unreadableFile } from "../refusals.js";
+import { SAVE_AGAIN, tooLarge, tooManyRows, unreadableFile } from "../refusals.js";
 import { cellText, excerpt, filledTexts, isFilled } from "./cells.js";
 import { findHeader } from "./findHeader.js";
 import { namesGovernmentId } from "./headings.js";
@@ -10,14 +10,13 @@ const MAX_COLUMNS = 1000;
 const ROWS_SEARCHED_FOR_HEADER = 30;
 const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
 
-// Rows keep the numbers that a spreadsheet shows for them.
 function withHeader(sheet) {
-  const rows = sheet.rows.flatMap((cells, index) => (cells.some(isFilled) ? { number: index + 1, cells } : []));
+  const { rows } = sheet;
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.findLastIndex(isFilled) + 1), 0);
   if (width > MAX_COLUMNS) throw tooLarge(`A file can have at most ${numberText(MAX_COLUMNS)} columns.`);
 
   const firstRows = rows.slice(0, ROWS_SEARCHED_FOR_HEADER);
-  return { ...sheet, rows, width, firstRows, ...findHeader(firstRows) };
+  return { ...sheet, width, firstRows, ...findHeader(firstRows) };
 }
 
 function chooseSheet(sheets, name) {
@@ -29,22 +28,20 @@ function chooseSheet(sheets, name) {
   return sheet;
 }
 
-function requireReadable({ fieldCount, firstRows, misquotedRow }) {
+function requireReadable({ fieldCount, firstRows, rows }) {
   if (fieldCount === 0 && firstRows.some(({ cells }) => CONTROL_CHARACTER.test(cells.join("")))) {
     throw unreadableFile(`This file is not a spreadsheet, or its text is in an unknown encoding. ${SAVE_AGAIN}`);
   }
   // The rows after it would be read as part of one cell.
-  if (misquotedRow) {
-    throw unreadableFile(`Row ${misquotedRow} has a quotation mark (") that is out of place or never closed.`);
+  const misquoted = rows.find((row) => row.isMisquoted);
+  if (misquoted) {
+    throw unreadableFile(`Row ${misquoted.number} has a quotation mark (") that is out of place or never closed.`);
   }
 }
 
 function requireRowCount(count) {
   if (count === 0) throw unreadableFile("This file has headings, but no rows under them.");
-  if (count > MAX_IMPORT_ROWS) {
-    const limit = numberText(MAX_IMPORT_ROWS);
-    throw tooLarge(`This file has ${numberText(count)} rows, and the limit is ${limit}. Split it into several files.`);
-  }
+  if (count > MAX_IMPORT_ROWS) throw tooManyRows();
 }
 
 // A, B ... Z, AA, AB

@@ -1,3 +1,4 @@
+import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import chardet from "chardet";
 import { unzipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -5,9 +6,12 @@ import Papa from "papaparse";
 // Unlike the Node entry, this one never unpacks more than the sizes that the archive declares.
 import readExcelFile from "read-excel-file/universal";
 import { ApiError } from "../../errors.js";
-import { SAVE_AGAIN, tooLarge, unreadableFile } from "../refusals.js";
+import { SAVE_AGAIN, tooLarge, tooManyRows, unreadableFile } from "../refusals.js";
+import { isFilled } from "./cells.js";
 
 const MAX_UNPACKED_MEGABYTES = 50;
+// Past the limit whatever stands above the header, so a file with more is refused without being read to its end.
+const MOST_ROWS_WORTH_READING = 2 * MAX_IMPORT_ROWS;
 const WORKBOOK_START = "PK\x03\x04";
 
 // What people pick by mistake, by its first bytes.
@@ -38,7 +42,8 @@ async function readWorkbook(bytes) {
     throw tooLarge(`This workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save the list alone, as CSV.`);
   }
   const sheets = await readExcelFile(bytes);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+  const numbered = (cells, index) => (cells.some(isFilled) ? { number: index + 1, cells } : []);
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.flatMap(numbered) }));
 }
 
 function readCsv(bytes, separator) {
@@ -46,11 +51,20 @@ function readCsv(bytes, separator) {
   const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, "\n");
   // Empty rows spoil the library's choice of separator, but they count in the row numbers. Hence two passes.
   const { delimiter } = Papa.parse(text, { delimiter: separator, preview: 1, skipEmptyLines: "greedy" }).meta;
-  const { data, errors } = Papa.parse(text, { delimiter });
-  return [{ name: null, rows: data, separator: delimiter, misquotedRow: errors[0] && errors[0].row + 1 }];
+
+  const rows = [];
+  let number = 0;
+  function step({ data: cells, errors }) {
+    number += 1;
+    if (cells.some(isFilled)) rows.push({ number, cells, isMisquoted: errors.length > 0 });
+    if (rows.length > MOST_ROWS_WORTH_READING) throw tooManyRows();
+  }
+  Papa.parse(text, { delimiter, step });
+  return [{ name: null, rows, separator: delimiter }];
 }
 
-// Gives [{ name, rows }], where a row is a list of cells. A CSV file is one sheet without a name.
+// Gives [{ name, rows }]. A CSV file is one sheet without a name. Empty rows are left out, and each other is
+// { number, cells }, with the number that a spreadsheet shows for it.
 export async function readSheets(bytes, separator) {
   const otherKind = OTHER_KINDS.find(({ start }) => startsWith(bytes, start));
   if (otherKind) throw unreadableFile(`This file is ${otherKind.name}. ${SAVE_AGAIN}`);
