@@ -59,6 +59,12 @@ test("a reopened task has no completion or outcome", async () => {
   assert.deepEqual([completedAt, completedOn, outcome], [null, null, null]);
 });
 
+test("a completion whose day is before 1970 for its owner is refused", async () => {
+  const task = { title: "Send forms", status: "done", completedAt: "1970-01-01T00:00:00Z" };
+
+  assert.match((await agent.post("/tasks", task)).body.fields.completedOn, /between 1970 and 2199/);
+});
+
 const BAD_TASKS = {
   "no title": { title: undefined },
   "a title of 121 characters": { title: "x".repeat(121) },

@@ -2,6 +2,7 @@ import { PRIVATE_TASK_FIELDS, taskAccess } from "@fieldpace/rules/access";
 import { TASK_DEFAULTS, TASK_FIELD_GROUPS, taskChanges, taskFields } from "@fieldpace/rules/validation/task";
 import { taskDto } from "../../dto/taskDto.js";
 import { findOwnersDay } from "../../repository/tasks/taskRepository.js";
+import { parseInput } from "../errors.js";
 import { refreshGoalStatuses } from "../goals/goalStatusService.js";
 import { notifyTaskAssigned } from "../notifications/notify.js";
 import { checkedLink, hasChanged, requireActiveOwner, requireActivityType } from "../records/references.js";
@@ -32,7 +33,9 @@ async function completionOf(write, { before, after, changes }) {
 
   const completedAt = after.completedAt ?? write.at;
   const knownDay = completedAt === before?.completedAt ? after.completedOn : changes.completedOn;
-  return { completedAt, completedOn: knownDay ?? (await findOwnersDay(write.trx, after.ownerId, completedAt)) };
+  const completedOn = knownDay ?? (await findOwnersDay(write.trx, after.ownerId, completedAt));
+  // A stored value that broke its rule would have every later edit of the task refused.
+  return parseInput(taskChanges, { completedAt, completedOn });
 }
 
 async function prepare(write, version) {
