@@ -56,12 +56,7 @@ export async function addDeletedRecord(scene, path) {
   return record;
 }
 
-/**
- * A firm in which `owner`, an agent, has a live and a deleted record of each kind. `colleague` is on their team, and
- * `creator`, from another team, gave them their tasks. `outsider` is another organization's admin.
- */
-export async function makeScene(url) {
-  const scene = await addPeople(url);
+export async function addSceneRecords(scene) {
   scene.goal = await ADD_RECORD["/goals"](scene);
   scene.prospect = await ADD_RECORD["/pipeline-items"](scene);
   scene.sale = await ADD_RECORD["/production"](scene);
@@ -70,6 +65,14 @@ export async function makeScene(url) {
   scene.invite = await bodyOf(scene.manager.post("/invites", { role: "agent", teamId: scene.team.id }));
   scene.pastImport = await bodyOf(scene.owner.post(`/imports?fileName=${PRIVATE_WORD}.csv`, PROSPECTS_FILE));
   return scene;
+}
+
+/**
+ * A firm in which `owner`, an agent, has a live and a deleted record of each kind. `colleague` is on their team, and
+ * `creator`, from another team, gave them their tasks. `outsider` is another organization's admin.
+ */
+export async function makeScene(url) {
+  return addSceneRecords(await addPeople(url));
 }
 
 // Pieces of text, with the callers who may read them. An amount's major units show in JSON and in a spreadsheet alike.
