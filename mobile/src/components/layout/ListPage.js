@@ -13,6 +13,10 @@ import { pullToRefresh } from "./pullToRefresh";
 // By default FlashList holds the first visible row still, which hides a row that is added above it.
 const FOLLOW_THE_TOP = { disabled: true };
 
+// FlashList loses track of its spare rows when records come and go. It then draws a row twice, or throws for a row past
+// the end. So it keeps none, and reuses only a row that leaves the screen as another comes in.
+const SPARE_ROWS = 0;
+
 const idOf = (item) => item.id;
 
 function RowGap() {
@@ -52,6 +56,7 @@ export default function ListPage({ list, data = list.items, header, empty, ...fl
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      maxItemsInRecyclePool={SPARE_ROWS}
       onEndReached={canLoadMore ? list.loadMore : undefined}
       refreshControl={pullToRefresh(refresh)}
       {...flashListProps}
