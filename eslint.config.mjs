@@ -23,6 +23,7 @@ const MISSING_PROPERTIES = [
   { object: "crypto", property: "randomUUID" },
   ...MISSING_FROM_INTL.map((property) => ({ object: "Intl", property }))
 ];
+const SLOW_ON_ANDROID = { property: "localeCompare", message: "This is very slow on Android. Use rules/src/order.js." };
 const MISSING_SYNTAX = [
   // Iterator helpers, such as map.values().filter(...)
   "MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!='next']",
@@ -74,7 +75,11 @@ export default [
   {
     files: ["mobile/src/**", "rules/src/**"],
     rules: {
-      "no-restricted-properties": ["error", ...MISSING_PROPERTIES.map((ban) => ({ ...ban, message: NOT_IN_HERMES }))],
+      "no-restricted-properties": [
+        "error",
+        SLOW_ON_ANDROID,
+        ...MISSING_PROPERTIES.map((ban) => ({ ...ban, message: NOT_IN_HERMES }))
+      ],
       "no-restricted-syntax": ["error", ...MISSING_SYNTAX.map((selector) => ({ selector, message: NOT_IN_HERMES }))]
     }
   },

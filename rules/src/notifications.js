@@ -4,6 +4,7 @@ import { todaysNumberText } from "./goals/goalText.js";
 import { isRunning } from "./goals/progress.js";
 import { todaysNumber } from "./goals/todaysNumber.js";
 import { numberText } from "./money.js";
+import { comparePlain } from "./order.js";
 
 // The phone raises reminders and the summary from its own schedule, and the server puts a copy in the inbox.
 // Both take their timing and their words from here.
@@ -38,7 +39,7 @@ function goalLines(day, { goals, dayTotals, activityTypes, workdays, currency })
 
   return goals
     .filter((goal) => isRunning(goal, day))
-    .sort((a, b) => a.endDate.localeCompare(b.endDate) || b.target - a.target)
+    .sort((a, b) => comparePlain(a.endDate, b.endDate) || b.target - a.target)
     .map((goal) => ({ goal, number: todaysNumber(goal, goalGains(goal, dayTotals, activityTypes), day, workdays) }))
     .filter(({ number }) => number > 0)
     .slice(0, GOALS_IN_SUMMARY)

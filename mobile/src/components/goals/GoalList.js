@@ -1,4 +1,5 @@
 import { MAX_PAGE_ROWS } from "@fieldpace/rules/limits";
+import { compareNames } from "@fieldpace/rules/order";
 import Archive from "lucide-react-native/icons/archive";
 import Flag from "lucide-react-native/icons/flag";
 import { useSelector } from "react-redux";
@@ -42,7 +43,7 @@ export default function GoalList({ whose, shelf, isReadOnly }) {
   }
 
   const ownerOf = (goal) => usersById[goal.ownerId]?.name ?? "";
-  const byOwner = (first, second) => ownerOf(first).localeCompare(ownerOf(second)) || byUrgency(first, second);
+  const byOwner = (first, second) => compareNames(ownerOf(first), ownerOf(second)) || byUrgency(first, second);
   // A list of several pages keeps the server's order, or its rows would jump as each page arrived.
   const isOnePage = !list.hasMore && list.items.length <= MAX_PAGE_ROWS;
 

@@ -1,12 +1,13 @@
+import { comparePlain } from "@fieldpace/rules/order";
 import { GOAL_METRICS } from "@fieldpace/rules/validation/goal";
 
 // The most pressing first: the nearest end, activity before production, and the larger target.
 export function byUrgency(first, second) {
   return (
-    first.endDate.localeCompare(second.endDate) ||
+    comparePlain(first.endDate, second.endDate) ||
     GOAL_METRICS.indexOf(first.metric) - GOAL_METRICS.indexOf(second.metric) ||
     second.target - first.target ||
-    first.id.localeCompare(second.id)
+    comparePlain(first.id, second.id)
   );
 }
 

@@ -1,4 +1,5 @@
 import { numberText } from "@fieldpace/rules/money";
+import { compareNames } from "@fieldpace/rules/order";
 import { groupRows } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
 import SectionTitle from "../basics/SectionTitle";
@@ -15,7 +16,7 @@ const MOST_PLANNED_ROWS = 15;
 // One line for each type, by name, so that the lines keep their places as tallies are added.
 function tallyLines(tallies) {
   const groups = [...groupRows(tallies, "activityTypeId").values()];
-  return groups.sort((first, second) => first[0].title.localeCompare(second[0].title));
+  return groups.sort((first, second) => compareNames(first[0].title, second[0].title));
 }
 
 // The lists come from useTodaysTasks.

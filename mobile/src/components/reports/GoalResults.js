@@ -1,5 +1,6 @@
 import { daysBetween } from "@fieldpace/rules/days";
 import { goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
+import { compareNames } from "@fieldpace/rules/order";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -25,7 +26,7 @@ function compareByInterest(one, other) {
     isDormant(one) - isDormant(other) ||
     monthsLong(one) - monthsLong(other) ||
     daysBetween(one.startDate, other.startDate) ||
-    one.title.localeCompare(other.title)
+    compareNames(one.title, other.title)
   );
 }
 

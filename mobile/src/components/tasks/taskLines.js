@@ -1,4 +1,5 @@
 import { localDayOf, localTimeOn } from "@fieldpace/rules/days";
+import { compareNames } from "@fieldpace/rules/order";
 import { groupRows } from "@fieldpace/rules/rows";
 import { nearDayText } from "../../utils/dateText";
 
@@ -32,7 +33,7 @@ function mergeTallies(lines, isPartial) {
     count: group.length,
     isPartial
   }));
-  return merged.sort((first, second) => first.tally.title.localeCompare(second.tally.title));
+  return merged.sort((first, second) => compareNames(first.tally.title, second.tally.title));
 }
 
 // Turns sorted tasks into the lines of a list: each section's heading, one line for each person's tallies of a type,

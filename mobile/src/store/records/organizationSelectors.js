@@ -1,11 +1,12 @@
 import { oversees } from "@fieldpace/rules/access";
+import { compareNames } from "@fieldpace/rules/order";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectAccount, selectMyId } from "../session/sessionSlice";
 import { listBuckets } from "./buckets";
 
 // The lists include deactivated users and archived stages and types, since old records still name them.
 
-const byName = (first, second) => first.name.localeCompare(second.name);
+const byName = (first, second) => compareNames(first.name, second.name);
 const byOrder = (first, second) => first.order - second.order;
 const indexById = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
 
