@@ -17,11 +17,14 @@ export default {
   // These work in a browser as they are.
   now,
   timeZone,
+  zoneAtStart: timeZone(),
   lifecycle,
   keyValue: AsyncStorage,
 
   newId: () => randomId(),
+  restart: () => location.reload(),
   backButton: { subscribe: () => () => {} },
+  screenReader: { focus() {} },
   haptics: { async tick() {}, async success() {} },
   backgroundSync,
   calendar,

@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import SyncFrame from "../components/sync/SyncFrame";
 import QuickMenu from "./QuickMenu";
 import TabNavigator from "./TabNavigator";
+import { useRestartInNewZone } from "./useRestartInNewZone";
 
 export default function Tabs() {
   const insets = useSafeAreaInsets();
+  useRestartInNewZone();
   // A report is only read, and the plus would cover its column of figures.
   const isOnReports = useNavigationState(({ routes }) => getFocusedRouteNameFromRoute(routes[0]) === "Reports");
 

@@ -1,25 +1,19 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, ScrollView, StyleSheet, Text, View } from "react-native";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing, textStyles } from "../../constants/theme";
 import Button from "../basics/Button";
+import DialogTitle from "./DialogTitle";
 import Overlay from "./Overlay";
 
 // `scrolls={false}` is for children that bring their own list.
 export default function Dialog({ title, message, onClose, closeLabel, scrolls = true, children }) {
   const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
   const content = (
     <View style={styles.content}>
       <View style={styles.heading}>
-        <Text role="heading" style={textStyles.section}>
-          {title}
-        </Text>
+        <DialogTitle title={title} />
         {message ? <Text style={textStyles.secondary}>{message}</Text> : null}
       </View>
       {children}

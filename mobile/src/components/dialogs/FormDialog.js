@@ -7,7 +7,7 @@ import DiscardDialog from "./DiscardDialog";
 export default function FormDialog({ form, title, message, saveLabel, closeLabel = "Cancel", onClose, children }) {
   const [isAsking, setIsAsking] = useState(false);
 
-  // The close button is a clear answer. A tap outside may only have been meant to put the keyboard away.
+  // The close button is a clear answer. A tap outside may have been a slip.
   return (
     <>
       <Dialog message={message} onClose={form.isDirty ? () => setIsAsking(true) : onClose} title={title}>

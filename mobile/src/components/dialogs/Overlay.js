@@ -20,10 +20,19 @@ export default function Overlay({ onClose, children }) {
   }, [host, id]);
 
   useLayoutEffect(() => {
+    // An iPhone's number pad has no key that puts it away, so the first tap outside does only that.
+    const onTapOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
     host.show(
       id,
       <Animated.View entering={FADE_IN} onAccessibilityEscape={onClose} style={styles.scrim}>
-        <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} testID="scrim" />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onTapOutside}
+          style={StyleSheet.absoluteFill}
+          testID="scrim"
+        />
         {children}
       </Animated.View>
     );
