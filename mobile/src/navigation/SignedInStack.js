@@ -36,7 +36,9 @@ const SCREEN_OPTIONS = {
   headerTitleStyle: { fontSize: 18, fontWeight: "700" },
   headerBackButtonDisplayMode: "minimal",
   // iOS's long-press menu could leave several screens at once, past an editor's question about unsaved changes.
-  headerBackButtonMenuEnabled: false
+  headerBackButtonMenuEnabled: false,
+  // iOS 26 goes back on a swipe from anywhere, which would take the swipe that completes a task.
+  fullScreenGestureEnabled: false
 };
 
 const withSyncFrame = ({ children }) => <SyncFrame>{children}</SyncFrame>;

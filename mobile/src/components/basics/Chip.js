@@ -9,7 +9,7 @@ export default function Chip({ label, isSelected, trailingIcon: Icon, style, ...
       style={[styles.chip, isSelected && styles.selected, style]}
       {...pressableProps}
     >
-      <Text numberOfLines={1} style={[styles.label, isSelected && styles.selectedLabel]}>
+      <Text maxFontSizeMultiplier={2} numberOfLines={1} style={[styles.label, isSelected && styles.selectedLabel]}>
         {label}
       </Text>
       {Icon && <Icon color={isSelected ? colors.onSelected : colors.label} size={16} />}

@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { colors, radii, sizes, spacing, tones } from "../../constants/theme";
@@ -25,22 +26,34 @@ function renderMessage({ isVisible, text1, hide, props: { actionLabel, onAction,
 }
 
 const TOAST_TYPES = { message: renderMessage };
+const ROOM_FOR_SAVE = sizes.control + 2 * spacing.betweenCards;
 
 // Toasts sit above the plus button, which also keeps them clear of a form's Save. While a dialog is open they drop to
 // the foot of the screen, clear of its buttons. The frame moves, because the library fixes an offset as it shows a toast.
+// It also rises with the keyboard, which the library avoids only on iOS.
 export default function ToastHost({ isDialogOpen }) {
   const bottom = useSafeAreaInsets().bottom + (isDialogOpen ? 0 : sizes.tabBar + spacing.gutter + sizes.plusButton);
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom - ROOM_FOR_SAVE }}
+      pointerEvents="box-none"
+      style={[styles.frame, { bottom }]}
+    >
       {/* Without a type, the library starts with an invisible toast of its own that swallows taps on the tab bar. */}
-      <Toast bottomOffset={spacing.betweenCards} config={TOAST_TYPES} position="bottom" type="message" />
-    </View>
+      <Toast
+        avoidKeyboard={false}
+        bottomOffset={spacing.betweenCards}
+        config={TOAST_TYPES}
+        position="bottom"
+        type="message"
+      />
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
+  frame: { position: "absolute", top: 0, left: 0, right: 0 },
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -33,5 +33,5 @@ export default function HeaderAction({ label, onPress, isBusy, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  action: { paddingHorizontal: 12 }
+  action: { paddingHorizontal: 12, paddingVertical: 0 }
 });
