@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { createApp } from "../../src/createApp";
 import { mountApp } from "./desk";
 import { eventually } from "./eventually";
+import { checkNativeViews } from "./nativeViews";
 import { elementsNamed, headerTitle, screenError, visibleTexts } from "./reading";
 import { startPhone } from "./storePhone";
 import { testDevice } from "./testDevice";
@@ -26,6 +27,7 @@ export async function openApp(person, device = testDevice()) {
       await perform(view.root, ...args);
       phone.taps += taps;
       await sleep(1);
+      checkNativeViews(view.root);
     };
   }
 
@@ -48,6 +50,7 @@ export async function openApp(person, device = testDevice()) {
       eventually(() => {
         const [element] = elementsNamed(view.root, name);
         if (!element) throw screenError(view.root, `"${name}" did not appear.`);
+        checkNativeViews(view.root);
         return element;
       }),
 
