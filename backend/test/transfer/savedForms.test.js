@@ -68,6 +68,13 @@ test("the user can choose another sheet", async () => {
   assert.deepEqual(await valuesIn(file, "prospectName", { sheet: "Later" }), ["Ann Lee"]);
 });
 
+test("a separator that was not guessed is named as the cause, and no row is misread", async () => {
+  const { prospects, problems } = await read("Spring seminar\nCompany;Name\nElm Bakery;Ann Lee");
+
+  assert.deepEqual(prospects, []);
+  assert.match(problems[0].message, /Check the separator/);
+});
+
 test("the user can name a separator that was not guessed", async () => {
   const file = "Spring seminar\nName;Phone\nAnn Lee;303 555 0140";
 

@@ -12,6 +12,11 @@ export function isFilled(cell) {
   return cellText(cell) !== "";
 }
 
+// A cell like this may be a whole row that was not split, because the separator was guessed wrong.
+export function holdsSeparator(cell) {
+  return /[;|\t]/.test(cellText(cell));
+}
+
 export function filledTexts(cells) {
   return cells.map(cellText).filter(Boolean);
 }

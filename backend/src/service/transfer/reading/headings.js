@@ -1,5 +1,5 @@
 import { CURRENCIES } from "@fieldpace/rules/currencies";
-import { plainWords } from "./cells.js";
+import { holdsSeparator, plainWords } from "./cells.js";
 
 const LONGEST_HEADING = 80;
 
@@ -71,7 +71,7 @@ function essence(heading) {
 
 // Gives { field, rank }, or undefined.
 export function meaningOf(heading) {
-  if (heading.length > LONGEST_HEADING) return undefined;
+  if (heading.length > LONGEST_HEADING || holdsSeparator(heading)) return undefined;
 
   const words = essence(heading);
   const find = (text) => MEANINGS.find(({ pattern }) => pattern.test(text));

@@ -1,6 +1,6 @@
 import { canNameProspects } from "@fieldpace/rules/importMapping";
 import { invalid } from "../../errors.js";
-import { excerpt, filledTexts } from "./cells.js";
+import { excerpt, filledTexts, holdsSeparator } from "./cells.js";
 import { holdsContactDetails } from "./findHeader.js";
 import { findTable } from "./findTable.js";
 import { guessMapping } from "./guessMapping.js";
@@ -42,8 +42,8 @@ function problemsAbove({ rowsAbove, columns }) {
     .map((row) => skipped(row, "This row is above the headings."));
 }
 
-function noNameColumn({ header, rows, columns, layout }) {
-  const mayBeUnsplit = layout.separator && columns.length <= 2;
+function noNameColumn({ header, rows, layout }) {
+  const mayBeUnsplit = layout.separator && rows[0].cells.some(holdsSeparator);
   const advice = mayBeUnsplit
     ? "Check the separator, or choose which column holds them."
     : "Choose which column holds them.";

@@ -26,7 +26,7 @@ export function readText(cell) {
 }
 
 export function readNotes(cell) {
-  return { value: withoutTextMark(cellText(cell)) };
+  return { value: withoutTextMark(cellText(cell).replaceAll("\0", "")) };
 }
 
 export function readPhone(cell) {
