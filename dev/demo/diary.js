@@ -3,11 +3,13 @@ import { isWorkday } from "./timeline.js";
 
 // These leave room for the showcase's tasks and Friday's commitments.
 const APPOINTMENT_HOURS = [9, 11, 12, 15];
+const DAYS_OF_STREAK = 16;
 const WORKDAYS_AWAY = 4;
 
 // When one agent works. A moment is { day, at }.
-export function openDiary({ random, timeline }, { strength, isAway }) {
-  const daysOff = new Set(timeline.workdays.filter((day) => day < timeline.today && random.chance(0.07 / strength)));
+export function openDiary({ random, timeline }, { strength, isPunctual, isAway }) {
+  const streakStart = addDays(timeline.today, isPunctual ? -DAYS_OF_STREAK : 0);
+  const daysOff = new Set(timeline.workdays.filter((day) => day < streakStart && random.chance(0.07 / strength)));
   if (isAway) timeline.workdays.slice(-WORKDAYS_AWAY).forEach((day) => daysOff.add(day));
   const daysAtWork = timeline.workdays.filter((day) => !daysOff.has(day));
   const booked = new Set();

@@ -6,7 +6,7 @@ const TEAM_NAMES = ["Downtown", "Lakeside"];
 const MANAGER_NAMES = ["Dana Whitfield", "Marcus Bell"];
 
 // Strength scales how much an agent does and how often it works out. Goals are set for a strength of 1.
-// An agent who `isPunctual` lets no task slip, and one who `isAway` has logged nothing for a few workdays.
+// An agent who `isPunctual` lets nothing slip, and one who `isAway` has logged nothing for a few workdays.
 const AGENTS = [
   { name: "Priya Raman", strength: 1.05, isPunctual: true },
   { name: "Tomás Herrera", strength: 1.3 },

@@ -85,7 +85,7 @@ test.each([
 
 test("a manager changes an agent's goal from their own Goals tab", async () => {
   await callsGoal(firm);
-  const phone = await openEditor(firm.manager, "Goals", /^Whose goals/, "Whole team", "Calls", "Edit");
+  const phone = await openEditor(firm.manager, "Goals", "Calls", "Edit");
   await saveWithTarget(phone, "30");
   expect(await savedGoals(phone)).toMatchObject([{ target: 30 }]);
 });

@@ -19,8 +19,6 @@ async function addThreeProspects() {
 
 async function openTeamPipeline() {
   const phone = await openPipeline(firm.manager);
-  await phone.tap("Owner: Mine");
-  await phone.tap("Team");
   await phone.see("Tobin Marsk");
   return phone;
 }
@@ -129,6 +127,19 @@ test("an agent is not offered anyone else's pipeline", async () => {
 
   await phone.see("Show: Any status");
   expect(phone.sees(/^Owner: /)).toBe(false);
+});
+
+test("a manager with no prospects of their own starts on the team's", async () => {
+  const phone = await openPipeline(firm.manager);
+
+  expect(await phone.see("Owner: Team")).toBeTruthy();
+});
+
+test("a manager who sells starts on their own prospects", async () => {
+  await create(firm.manager, "/pipeline-items", { prospectName: "Quill Freight", stageId: firm.stages.New.id });
+  const phone = await openPipeline(firm.manager);
+
+  expect(await phone.see("Owner: Mine")).toBeTruthy();
 });
 
 test("an agent's pipeline opened from Team can be read but not changed", async () => {

@@ -78,8 +78,6 @@ test("a manager's list totals the team's sales and names each prospect and selle
   await addWonProspect(firm);
   await create(firm.colleague, "/production", { amount: 50000, date: "2026-12-31" });
   const phone = await openPipeline(firm.manager);
-  await phone.tap("Owner: Mine");
-  await phone.tap("Team");
   await phone.tap("Production");
 
   await phone.see("December 2026");

@@ -58,7 +58,7 @@ test("two phones that each record the win offline leave one sale", async () => {
 test("a win that a manager records goes to the prospect's owner", async () => {
   await addProspect(firm);
   const phone = await openPipeline(firm.manager);
-  await phone.tap("Owner: Mine");
+  await phone.tap("Owner: Team");
   await phone.tap("Ana Agent");
   await phone.tap("Harbor Dental");
   await moveTo(phone, "Won");

@@ -24,6 +24,27 @@ test("an agent who has logged nothing for three workdays is pointed out", async 
   expect(await phone.see("No activity for 3 workdays")).toBeTruthy();
 });
 
+test("a manager's Home names the agent who needs attention, and leads to Team", async () => {
+  const { manager, colleague } = await newFirm();
+  await addActivityGoal(colleague);
+  const phone = await openApp(manager);
+  await phone.tap("Cole Colleague needs attention");
+
+  expect(phone.title()).toBe("Team");
+});
+
+test("one form sets a goal for just the agents who have none", async () => {
+  const { manager, agent, colleague } = await newFirm();
+  await addActivityGoal(colleague);
+  const phone = await openTeam(manager, "Set them a goal");
+  await phone.type("Target", "77");
+  await phone.tap("Save goal");
+  await phone.synced();
+
+  const { items } = (await manager.get("/goals?scope=team")).body;
+  expect(items.filter((goal) => goal.target === 77)).toMatchObject([{ ownerId: agent.id }]);
+});
+
 test("a team with no agents leads to the invite codes", async () => {
   const { admin, addUser } = await newFirm();
   const south = await admin.post("/teams", { name: "South" });
@@ -40,7 +61,7 @@ test("an admin narrows the firm to one team", async () => {
 
   await phone.tap("Show: Whole firm");
   await phone.tap("North");
-  await phone.see("0 of 2 agents on pace");
+  await phone.see("2 agents, no goals running");
   expect(phone.sees("Lone Ranger")).toBe(false);
 });
 

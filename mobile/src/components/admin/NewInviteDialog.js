@@ -4,6 +4,7 @@ import { useEditor } from "../../hooks/useEditor";
 import { addInvite } from "../../store/accounts/adminThunks";
 import { selectMe } from "../../store/records/organizationSelectors";
 import FormDialog from "../dialogs/FormDialog";
+import Notice from "../feedback/Notice";
 import RoleField from "./RoleField";
 import TeamField from "./TeamField";
 
@@ -34,6 +35,9 @@ export default function NewInviteDialog({ teams, onCreated, onClose }) {
       {isAdmin && <RoleField form={form} />}
       {teams.length > 0 && role !== "admin" && (
         <TeamField form={form} hint={TEAM_HINTS[role]} isRequired={!isAdmin} teams={teams} />
+      )}
+      {teams.length === 0 && role === "manager" && (
+        <Notice message="A manager sees agents only once a team lists them. Create one under Teams in Settings." />
       )}
     </FormDialog>
   );

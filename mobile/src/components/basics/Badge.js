@@ -8,7 +8,7 @@ export default function Badge({ label, tone = "neutral", trailingIcon: Icon, sty
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
-        <Text maxFontSizeMultiplier={1.5} style={[styles.label, { color: text }]}>
+        <Text maxFontSizeMultiplier={1.5} numberOfLines={2} style={[styles.label, { color: text }]}>
           {label}
         </Text>
         {Icon && <Icon color={text} size={13} strokeWidth={2.5} />}

@@ -41,6 +41,7 @@ export default function Button({ label, variant = "main", icon: Icon, isBusy, di
       {isBusy && <ActivityIndicator color={icon} size="small" />}
       {!isBusy && Icon && <Icon color={icon} size={hasSmallLabel ? 17 : 20} />}
       <Text
+        numberOfLines={shape === "tile" ? 2 : undefined}
         maxFontSizeMultiplier={2}
         style={[
           styles.label,

@@ -7,7 +7,7 @@ export default function SectionTitle({ title, note, actionLabel, onAction }) {
 
   return (
     <View style={[styles.row, hasAction && styles.rowWithAction]}>
-      <Text role="heading" style={[textStyles.section, styles.title]}>
+      <Text numberOfLines={2} role="heading" style={[textStyles.section, styles.title]}>
         {title}
       </Text>
       {note ? <Text style={[textStyles.meta, styles.note]}>{note}</Text> : null}
@@ -21,5 +21,5 @@ const styles = StyleSheet.create({
   // The action's 44 points reach into the gaps around the row, so that every section title takes the same room.
   rowWithAction: { marginTop: -4, marginBottom: -10 },
   title: { flexGrow: 1, flexShrink: 1 },
-  note: { maxWidth: "60%", textAlign: "right" }
+  note: { flexShrink: 0, maxWidth: "60%", textAlign: "right" }
 });

@@ -6,7 +6,9 @@ export default function SummaryCard({ tag, corner, children }) {
     <View style={styles.card}>
       <View style={styles.top}>
         <View style={styles.tag}>
-          <Text style={styles.tagText}>{tag}</Text>
+          <Text numberOfLines={2} style={styles.tagText}>
+            {tag}
+          </Text>
         </View>
         {corner}
       </View>

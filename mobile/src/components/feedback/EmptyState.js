@@ -6,7 +6,7 @@ export default function EmptyState({ icon: Icon, tone = "accent", title, message
   const { text, fill, border } = tones[tone];
 
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, !Icon && styles.compact]}>
       {Icon && (
         <View style={[styles.disc, { backgroundColor: fill, borderColor: border }]}>
           <Icon color={text} size={26} />
@@ -23,6 +23,7 @@ export default function EmptyState({ icon: Icon, tone = "accent", title, message
 
 const styles = StyleSheet.create({
   state: { alignItems: "center", gap: 6, paddingHorizontal: 16, paddingVertical: 28 },
+  compact: { paddingVertical: 10 },
   disc: {
     alignItems: "center",
     justifyContent: "center",

@@ -2,11 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import Target from "lucide-react-native/icons/target";
 import { useSelector } from "react-redux";
 import { selectOwnRecords } from "../../store/records/recordSelectors";
+import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
 import EmptyState from "../feedback/EmptyState";
 
+// Without an `ownerId`, it stands for the whole team.
 export default function NoRunningGoals({ ownerId, isReadOnly, icon = Target }) {
   const navigation = useNavigation();
+  const agents = useSelector(selectAgentsToReview);
+  const ownerIds = ownerId ? [ownerId] : agents.map((agent) => agent.id);
   const isFirst = useSelector(
     (state) => ownerId === selectMyId(state) && selectOwnRecords(state, "goals").length === 0
   );
@@ -17,7 +21,7 @@ export default function NoRunningGoals({ ownerId, isReadOnly, icon = Target }) {
       actionLabel={isFirst ? "Create your first goal" : "Set a goal"}
       icon={icon}
       message="Set a target, and Fieldpace works out what each day needs."
-      onAction={() => navigation.navigate("GoalEditor", { defaults: { ownerId } })}
+      onAction={() => navigation.navigate("GoalEditor", { defaults: { ownerIds } })}
       title={isFirst ? "Start with a goal" : "No goal is running"}
     />
   );

@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useSelector } from "react-redux";
-import { selectViewer } from "../../store/records/organizationSelectors";
+import { selectMayInvite } from "../../store/accounts/memberSelectors";
+import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 
-// The next step for an admin who is still alone in their organization.
+// The next step for an admin or manager who has no agents yet.
 export default function InviteStep() {
   const navigation = useNavigation();
-  const { role, overseenIds } = useSelector(selectViewer);
-  if (role !== "admin" || overseenIds.length > 0) return null;
+  const mayInvite = useSelector(selectMayInvite);
+  const hasAgents = useSelector(selectAgentsToReview).length > 0;
+  if (!mayInvite || hasAgents) return null;
 
   return (
     <RowGroup>

@@ -53,7 +53,9 @@ export default function TodayCard({ trackedGoals, streak, today, isReadOnly }) {
   return (
     <SummaryCard corner={<Streak days={streak} />} tag={longDayText(today)}>
       <View accessible style={styles.headline}>
-        <Text style={textStyles.summaryTitle}>{title}</Text>
+        <Text numberOfLines={3} style={textStyles.summaryTitle}>
+          {title}
+        </Text>
         <Text style={textStyles.summaryMeta}>{note}</Text>
       </View>
       {!isReadOnly && <TallyButtons goals={trackedGoals.map(({ goal }) => goal)} />}

@@ -6,7 +6,7 @@ import { selectCurrency } from "../../store/records/organizationSelectors";
 import { countText } from "../../utils/countText";
 import { callCountsText, NO_FIGURE } from "../../utils/reportText";
 import Card from "../basics/Card";
-import FigureTile from "../basics/FigureTile";
+import FigureTile, { tileWidthFor } from "../basics/FigureTile";
 import Columns from "../layout/Columns";
 import GoalResults from "../reports/GoalResults";
 
@@ -21,22 +21,19 @@ function ratioTone({ own, team }) {
 
 export default function WeekResults({ goals, sheet: { calls, callsPerMeeting, production } }) {
   const currency = useSelector(selectCurrency);
+  const totalText = briefMoneyText(production.total, currency);
 
   return (
     <Card>
       <GoalResults goals={goals} isReadOnly />
-      <Columns minWidth={120}>
+      <Columns minWidth={Math.max(120, tileWidthFor(totalText))}>
         <FigureTile
           label="Calls per meeting"
-          note={`team ${callsPerMeeting.team ?? NO_FIGURE}`}
+          note={callsPerMeeting.team !== null && `team ${callsPerMeeting.team}`}
           tone={ratioTone(callsPerMeeting)}
           value={callsPerMeeting.own ?? NO_FIGURE}
         />
-        <FigureTile
-          label="Production"
-          note={countText(production.count, "sale")}
-          value={briefMoneyText(production.total, currency)}
-        />
+        <FigureTile label="Production" note={countText(production.count, "sale")} value={totalText} />
       </Columns>
       <Text style={textStyles.meta}>{callCountsText(calls)}</Text>
     </Card>

@@ -10,17 +10,10 @@ const ATTENTION_OPTIONS = [
   { value: "quiet", label: "Gone quiet", detail: `No contact for ${QUIET_AFTER_DAYS} days or more` }
 ];
 
-export default function PipelineFilters({ owner, ownerOptions, attention, onChange, onOpenProduction }) {
+export default function PipelineFilters({ ownerChooser, attention, onChange, onOpenProduction }) {
   return (
     <View style={styles.row}>
-      {ownerOptions.length > 0 && (
-        <DropdownChip
-          onChange={(value) => onChange({ owner: value })}
-          options={ownerOptions}
-          title="Owner"
-          value={owner}
-        />
-      )}
+      {ownerChooser && <DropdownChip {...ownerChooser} />}
       <DropdownChip
         onChange={(value) => onChange({ attention: value })}
         options={ATTENTION_OPTIONS}

@@ -16,7 +16,7 @@ const MEASURES = [
   { value: "production", label: "Production" }
 ];
 const DAYS_IN_A_WEEK = 7;
-const MOST_DATE_LABELS = 4;
+const MOST_DATE_LABELS = 5;
 
 function labelsOf({ unit, steps }) {
   if (unit === "day" && steps.length <= DAYS_IN_A_WEEK) {

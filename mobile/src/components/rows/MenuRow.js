@@ -9,12 +9,14 @@ export default function MenuRow({ title, detail, icon: Icon, leading, trailing, 
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   const color = tone && tones[tone].text;
+  // Beside a badge, a long name would make a tall, narrow column, and a tap leads to the whole of it.
+  const mostLines = isPressable && trailing ? 2 : undefined;
 
   return (
     <Container style={surfaces.row} {...containerProps}>
       {Icon && <Icon color={color ?? colors.accent} size={20} />}
       {leading}
-      <RowText detail={detail} title={title} titleStyle={color && { color }} />
+      <RowText detail={detail} numberOfLines={mostLines} title={title} titleStyle={color && { color }} />
       {trailing}
       {isPressable && !isAction && <ChevronRight color={colors.secondary} size={18} />}
     </Container>

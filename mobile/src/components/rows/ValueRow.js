@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { colors, surfaces, textStyles } from "../../constants/theme";
 import Touchable from "../basics/Touchable";
 
+// A long value is cut short only where a tap leads to the whole of it.
 export default function ValueRow({ label, value, isPlaceholder, ...containerProps }) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
@@ -10,7 +11,12 @@ export default function ValueRow({ label, value, isPlaceholder, ...containerProp
   return (
     <Container accessible aria-label={`${label}: ${value}`} style={surfaces.row} {...containerProps}>
       <Text style={[textStyles.secondary, styles.label]}>{label}</Text>
-      <Text style={[isPlaceholder ? textStyles.secondary : textStyles.strong, styles.value]}>{value}</Text>
+      <Text
+        numberOfLines={isPressable ? 2 : undefined}
+        style={[isPlaceholder ? textStyles.secondary : textStyles.strong, styles.value]}
+      >
+        {value}
+      </Text>
       {isPressable && <ChevronRight color={colors.secondary} size={18} />}
     </Container>
   );

@@ -8,7 +8,8 @@ import Columns from "../layout/Columns";
 // Stays above every tab of an agent's view, so that a manager never takes those tabs for their own.
 export default function AgentBar({ agent }) {
   const navigation = useNavigation();
-  const forAgent = { defaults: { ownerId: agent.id } };
+  const onAddTask = () => navigation.navigate("TaskEditor", { defaults: { ownerId: agent.id } });
+  const onSetGoal = () => navigation.navigate("GoalEditor", { defaults: { ownerIds: [agent.id] } });
 
   return (
     <View style={styles.bar}>
@@ -20,8 +21,8 @@ export default function AgentBar({ agent }) {
       </View>
       {agent.active && (
         <Columns>
-          <Chip label="Add a task" onPress={() => navigation.navigate("TaskEditor", forAgent)} style={styles.action} />
-          <Chip label="Set a goal" onPress={() => navigation.navigate("GoalEditor", forAgent)} style={styles.action} />
+          <Chip label="Add a task" onPress={onAddTask} style={styles.action} />
+          <Chip label="Set a goal" onPress={onSetGoal} style={styles.action} />
           <Chip
             label="One-on-one"
             onPress={() => navigation.navigate("OneOnOne", { userId: agent.id })}

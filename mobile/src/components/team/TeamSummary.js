@@ -2,21 +2,23 @@ import { IDLE_AFTER_WORKDAYS } from "@fieldpace/rules/reports/attention";
 import { sumOf } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Target from "lucide-react-native/icons/target";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { Text } from "react-native";
 import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
 import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
-import { countText } from "../../utils/countText";
 import { dotted } from "../../utils/dotted";
 import Button from "../basics/Button";
 import SummaryCard from "../basics/SummaryCard";
 import EmptyState from "../feedback/EmptyState";
-import { sectionOf } from "./teamLines";
+import { teamPaceText } from "./paceText";
 
 function detailsText(agents) {
   const idleCount = agents.filter((agent) => agent.isIdle).length;
   const withGoals = agents.filter((agent) => agent.goalCount > 0);
+  if (withGoals.length === 0) return "A goal gives each agent a number for the day, and shows who is on pace";
+
   const aimlessCount = agents.length - withGoals.length;
   return dotted(
     withGoals.length > 0 && `Goals ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}% done on average`,
@@ -41,7 +43,8 @@ export default function TeamSummary({ name, agents }) {
     );
   }
 
-  const onPaceCount = agents.filter((agent) => sectionOf(agent) === "onPace").length;
+  const idsWithoutGoal = agents.filter((agent) => agent.goalCount === 0).map((agent) => agent.userId);
+  const onSetGoal = () => navigation.navigate("GoalEditor", { defaults: { ownerIds: idsWithoutGoal } });
   const onReview = () => navigation.navigate("OneOnOne", { userId: firstToReview.id });
 
   return (
@@ -49,8 +52,9 @@ export default function TeamSummary({ name, agents }) {
       corner={firstToReview && <Button icon={MessagesSquare} label="One-on-ones" onPress={onReview} variant="dark" />}
       tag={name}
     >
-      <Text style={textStyles.summaryTitle}>{`${onPaceCount} of ${countText(agents.length, "agent")} on pace`}</Text>
+      <Text style={textStyles.summaryTitle}>{teamPaceText(agents)}</Text>
       <Text style={textStyles.summaryMeta}>{detailsText(agents)}</Text>
+      {idsWithoutGoal.length > 0 && <Button icon={Target} label="Set them a goal" onPress={onSetGoal} variant="dark" />}
     </SummaryCard>
   );
 }

@@ -1,6 +1,8 @@
 import { daysBetween, localDayOf } from "@fieldpace/rules/days";
+import { countText } from "../../utils/countText";
 import { shortDayText, timeText, weekdayText } from "../../utils/dateText";
 import { ROLE_TEXTS } from "../settings/roles";
+import { sectionOf } from "./teamLines";
 
 // "09:42", "yesterday", "Friday" or "4 Dec"
 function recentTimeText(time, today) {
@@ -21,4 +23,19 @@ export function paceTone({ goalCount, onPaceCount, isBehind }) {
   if (goalCount === 0) return "neutral";
   if (!isBehind) return "success";
   return onPaceCount === 0 ? "danger" : "warning";
+}
+
+// "3 of 5 agents on pace". Without goals there is no pace to be on.
+export function teamPaceText(agents) {
+  const size = countText(agents.length, "agent");
+  if (agents.every((agent) => agent.goalCount === 0)) return `${size}, no goals running`;
+  return `${agents.filter((agent) => sectionOf(agent) === "onPace").length} of ${size} on pace`;
+}
+
+// Names the most pressing agent, who is first in the overview's order. Null when nobody needs attention.
+export function attentionText(agents) {
+  const [first, ...others] = agents.filter((agent) => agent.needsAttention);
+  if (!first) return null;
+  if (others.length === 0) return `${first.name} needs attention`;
+  return `${first.name} and ${countText(others.length, "other")} need attention`;
 }

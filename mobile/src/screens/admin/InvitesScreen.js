@@ -14,15 +14,15 @@ import ListPage from "../../components/layout/ListPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { revokeInvite } from "../../store/accounts/adminThunks";
-import { selectTeamsToInviteTo } from "../../store/accounts/memberSelectors";
-import { selectMe, selectOrganization } from "../../store/records/organizationSelectors";
+import { selectMayInvite, selectTeamsToInviteTo } from "../../store/accounts/memberSelectors";
+import { selectOrganization } from "../../store/records/organizationSelectors";
 
 const HOW_CODES_WORK = `Each code lets one person join your organization, and lasts ${INVITE_DAYS} days.`;
 
 export default function InvitesScreen() {
   const organization = useSelector(selectOrganization);
   const teams = useSelector(selectTeamsToInviteTo);
-  const mayInvite = useSelector(selectMe).role === "admin" || teams.length > 0;
+  const mayInvite = useSelector(selectMayInvite);
   const invites = useServerAnswer(mayInvite ? "/invites" : null);
   const [isCreating, setIsCreating] = useState(false);
   const [created, setCreated] = useState(null);
@@ -50,7 +50,7 @@ export default function InvitesScreen() {
         empty={<EmptyState icon={Ticket} message={HOW_CODES_WORK} title="No invite codes yet" />}
         header={
           <>
-            <ConnectionNotice />
+            {invites.data && <ConnectionNotice />}
             <Button icon={Plus} label="New invite code" onPress={() => setIsCreating(true)} />
           </>
         }

@@ -5,7 +5,7 @@ import { useRecord } from "../../hooks/useRecord";
 export default function GoalEditorScreen({ route }) {
   const { id, defaults } = route.params ?? {};
   const lookup = useRecord("goals", id);
-  if (!id) return <GoalForm ownerId={defaults?.ownerId} />;
+  if (!id) return <GoalForm ownerIds={defaults?.ownerIds} />;
 
   return (
     <RecordView isForEditing lookup={lookup} noun="goal">

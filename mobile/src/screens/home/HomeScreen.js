@@ -8,6 +8,7 @@ import { byUrgency, goalFilters } from "../../components/goals/shelves";
 import NoRunningGoals from "../../components/goals/NoRunningGoals";
 import GoalRings from "../../components/home/GoalRings";
 import InviteStep from "../../components/home/InviteStep";
+import TeamGlance from "../../components/home/TeamGlance";
 import TodayCard from "../../components/home/TodayCard";
 import TodaysTasks from "../../components/home/TodaysTasks";
 import { trackGoal } from "../../components/home/trackGoal";
@@ -35,6 +36,7 @@ function Scoreboard({ goals, dayTotals, today }) {
   return (
     <>
       <TodayCard isReadOnly={isReadOnly} streak={streak} today={today} trackedGoals={trackedGoals} />
+      {!isReadOnly && <TeamGlance />}
       {trackedGoals.length > 0 ? (
         <GoalRings isReadOnly={isReadOnly} trackedGoals={trackedGoals} />
       ) : (
@@ -42,7 +44,7 @@ function Scoreboard({ goals, dayTotals, today }) {
           <NoRunningGoals icon={null} isReadOnly={isReadOnly} ownerId={user.id} />
         </EmptySection>
       )}
-      <InviteStep />
+      {!isReadOnly && <InviteStep />}
     </>
   );
 }

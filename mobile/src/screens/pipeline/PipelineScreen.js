@@ -12,8 +12,8 @@ import EmptyPipeline from "../../components/pipeline/EmptyPipeline";
 import PipelineFilters from "../../components/pipeline/PipelineFilters";
 import ProspectRow from "../../components/pipeline/ProspectRow";
 import { stageOptions } from "../../components/pipeline/stageOptions";
-import { useOwnerOptions, WHOLE_TEAM } from "../../components/pipeline/useOwnerOptions";
 import { useProspects } from "../../components/pipeline/useProspects";
+import { useOwnerChoice } from "../../hooks/useOwnerChoice";
 import { useSettledText } from "../../hooks/useSettledText";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { stageLines } from "../../store/pipeline/stageLines";
@@ -26,21 +26,17 @@ const typeOfLine = (line) => (line.heading ? "heading" : "prospect");
 
 export default function PipelineScreen() {
   const navigation = useNavigation();
-  const { user, isReadOnly } = useViewedUser();
+  const { isReadOnly } = useViewedUser();
+  const { whose, chooser } = useOwnerChoice("pipelineItems");
   const stages = useSelector(selectStages);
   const currency = useSelector(selectCurrency);
   const [typed, setTyped] = useState("");
-  const [choices, setChoices] = useState({ owner: user.id, ...NO_FILTERS });
+  const [choices, setChoices] = useState(NO_FILTERS);
   const choose = (changes) => setChoices({ ...choices, ...changes });
   const { stageId, attention } = choices;
 
-  // The chosen agent or team may have passed to another manager since.
-  const ownerOptions = useOwnerOptions();
-  const owner = ownerOptions.some((option) => option.value === choices.owner) ? choices.owner : user.id;
-
   const search = useSettledText(typed.trim());
-  const owners = owner === WHOLE_TEAM ? { scope: "team" } : { ownerId: owner };
-  const filter = { ...owners, stageId, attention, search };
+  const filter = { ...whose, stageId, attention, search };
   const list = useProspects(filter);
   const lines = useMemo(() => stageLines(list.items, stages, list.data?.stages), [list.items, list.data, stages]);
 
@@ -50,7 +46,7 @@ export default function PipelineScreen() {
   }
 
   function renderLine({ item: line }) {
-    if (!line.heading) return <ProspectRow isReadOnly={isReadOnly} prospect={line} showsOwner={owner === WHOLE_TEAM} />;
+    if (!line.heading) return <ProspectRow isReadOnly={isReadOnly} prospect={line} showsOwner={Boolean(whose.scope)} />;
     return (
       <SectionTitle note={`${numberText(line.count)} · ${briefMoneyText(line.value, currency)}`} title={line.heading} />
     );
@@ -77,9 +73,8 @@ export default function PipelineScreen() {
           <PipelineFilters
             attention={attention}
             onChange={choose}
-            onOpenProduction={() => navigation.navigate("ProductionList", { filter: owners, isReadOnly })}
-            owner={owner}
-            ownerOptions={ownerOptions}
+            onOpenProduction={() => navigation.navigate("ProductionList", { filter: whose, isReadOnly })}
+            ownerChooser={chooser}
           />
         }
         list={list}

@@ -14,3 +14,7 @@ export const selectActiveLeaders = createSelector([selectUsers], (users) =>
 export const selectTeamsToInviteTo = createSelector([selectMe, selectTeams], (me, teams) =>
   teams.filter((team) => canInvite(me, { role: "agent", teamId: team.id }, teams))
 );
+
+export function selectMayInvite(state) {
+  return selectMe(state).role === "admin" || selectTeamsToInviteTo(state).length > 0;
+}

@@ -6,13 +6,9 @@ import { numberText } from "@fieldpace/rules/money";
 import { useSelector } from "react-redux";
 import { selectActivityTypes, selectCurrency, selectUsersById } from "../../../store/records/organizationSelectors";
 import Card from "../../basics/Card";
-import FigureTile from "../../basics/FigureTile";
+import FigureTile, { tileWidthFor } from "../../basics/FigureTile";
 import Columns from "../../layout/Columns";
 import GoalHistoryChart from "./GoalHistoryChart";
-
-const TILE_PADDING = 20;
-const DIGIT_WIDTH = 9;
-const LEAST_DIGITS = 8;
 
 // What is still to do while a goal can be reached, and how it went once it is reached or over.
 function tilesFor(goal, gains, { today, workdays, currency }) {
@@ -39,13 +35,11 @@ export default function GoalPaceCard({ goal, dayTotals, today }) {
   const workdays = useSelector(selectUsersById)[goal.ownerId]?.workdays ?? [];
   const gains = goalGains(goal, dayTotals, activityTypes);
   const tiles = tilesFor(goal, gains, { today, workdays, currency });
-  // Large amounts wrap the tiles, so that no figure breaks across lines.
-  const digits = Math.max(LEAST_DIGITS, ...tiles.map((tile) => tile.value.length));
 
   return (
     <Card title="Progress">
       <GoalHistoryChart gains={gains} goal={goal} today={today} />
-      <Columns minWidth={TILE_PADDING + DIGIT_WIDTH * digits}>
+      <Columns minWidth={tileWidthFor(...tiles.map((tile) => tile.value))}>
         {tiles.map((tile) => (
           <FigureTile key={tile.label} {...tile} />
         ))}

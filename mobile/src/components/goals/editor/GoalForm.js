@@ -19,7 +19,7 @@ import OwnersField from "./OwnersField";
 import PeriodFields from "./PeriodFields";
 import { suggestedTitle } from "./suggestedTitle";
 
-function newValues(ownerId, activityTypes, week) {
+function newValues(owners, activityTypes, week) {
   const measure = { metric: "activityCount", activityTypeId: activityTypes.find((type) => !type.archived)?.id ?? null };
   const title = suggestedTitle(measure, activityTypes);
   return {
@@ -29,7 +29,7 @@ function newValues(ownerId, activityTypes, week) {
     target: null,
     startDate: week.from,
     endDate: week.to,
-    owners: [ownerId]
+    owners
   };
 }
 
@@ -51,7 +51,7 @@ function ReachField({ form, goal }) {
 }
 
 // Edits `goal`, or without one sets a new goal for one person or several.
-export default function GoalForm({ goal, ownerId }) {
+export default function GoalForm({ goal, ownerIds }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const viewer = useSelector(selectViewer);
@@ -78,7 +78,7 @@ export default function GoalForm({ goal, ownerId }) {
 
   const defaultValues = goal
     ? valuesOf(goal, currency)
-    : newValues(ownerId ?? viewer.id, activityTypes, periodAround(today, "week", weekStart));
+    : newValues(ownerIds ?? [viewer.id], activityTypes, periodAround(today, "week", weekStart));
   const form = useEditor({ schema: goalFormSchema(currency), defaultValues, onSave, onSaved });
 
   return (
