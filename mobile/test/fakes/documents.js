@@ -23,10 +23,12 @@ export default function fakeDocuments() {
     shared: [],
     cached: [],
     isDiskFull: false,
+    canDelete: true,
     sheetClosed: Promise.resolve(),
     sharePdf: ({ html, fileName }) => share({ html, fileName, mimeType: "application/pdf" }),
     shareFile: share,
     clear() {
+      if (!documents.canDelete) throw new Error("Unable to delete file or directory");
       documents.cached = [];
     }
   };

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { selectIsStorageFailing, selectNotSaved } from "../../src/store/edits/queueSlice";
+import { selectSessionStatus } from "../../src/store/session/sessionSlice";
 import { create, newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
 import { addTask, titlesOn } from "./syncHelpers";
@@ -107,4 +108,20 @@ test("rows that did not fit are stored once there is room", async () => {
   await phone.restart();
 
   expect(titlesOn(phone)).toEqual(["Later", "Synced"]);
+});
+
+test("a shared file that cannot be deleted does not stop the app from starting", async () => {
+  phone.device.documents.canDelete = false;
+
+  await phone.restart();
+
+  expect(titlesOn(phone)).toEqual(["Synced"]);
+});
+
+test("storage that cannot be read leads to the sign-in screen, not to a splash screen that stays", async () => {
+  jest.spyOn(keyValue, "getAllKeys").mockRejectedValue(new Error("disk I/O error (code 10 SQLITE_IOERR)"));
+
+  await phone.restart();
+
+  expect(phone.select(selectSessionStatus)).toBe("signedOut");
 });
