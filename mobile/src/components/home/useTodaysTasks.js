@@ -1,6 +1,6 @@
-import { addDays, localTimeOn } from "@fieldpace/rules/days";
 import { MAX_PAGE_ROWS } from "@fieldpace/rules/limits";
 import { useRecordList } from "../../hooks/useRecordList";
+import { todaysFilters } from "./todaysFilters";
 
 function useTasks(filter) {
   return { ...useRecordList("tasks", { ...filter, limit: MAX_PAGE_ROWS }), filter };
@@ -8,11 +8,11 @@ function useTasks(filter) {
 
 // Home's three lists, each with the filter that shows all of it.
 export function useTodaysTasks(ownerId, today) {
-  const startOfToday = localTimeOn(today);
+  const { overdue, planned, tallies } = todaysFilters(today);
 
   return {
-    overdue: useTasks({ ownerId, status: "open", dueBefore: startOfToday, order: "dueLatest" }),
-    planned: useTasks({ ownerId, dueFrom: startOfToday, dueBefore: localTimeOn(addDays(today, 1)) }),
-    tallies: useTasks({ ownerId, completedFrom: today, completedTo: today, isTally: true })
+    overdue: useTasks({ ownerId, ...overdue }),
+    planned: useTasks({ ownerId, ...planned }),
+    tallies: useTasks({ ownerId, ...tallies })
   };
 }

@@ -21,15 +21,28 @@ export function planReminders(tasks, now) {
     }));
 }
 
-// Each morning is worded for what the phone knows now, and worded again whenever that changes.
-export function planSummaries(tasks, now, goalFacts) {
-  const countDueBefore = (time) => tasks.filter((task) => task.dueAt < time).length;
-  const today = localDayOf(now);
+// Summaries are worded again after each edit, so years of ended goals and their days are dropped first.
+function withoutHistory({ goals, dayTotals, ...rest }, today) {
+  const unfinished = goals.filter((goal) => goal.endDate >= today);
+  const [firstDay] = [today, ...unfinished.map((goal) => goal.startDate)].sort();
+  const days = Object.keys(dayTotals).filter((day) => day >= firstDay);
+  return { ...rest, goals: unfinished, dayTotals: Object.fromEntries(days.map((day) => [day, dayTotals[day]])) };
+}
 
-  return eachDay(today, addDays(today, DAYS_OF_SUMMARIES)).map((day) => {
+// Each morning is worded for what the phone knows now.
+export function planSummaries(tasks, now, goalFacts) {
+  const today = localDayOf(now);
+  const days = eachDay(today, addDays(today, DAYS_OF_SUMMARIES));
+  const midnights = [...days, addDays(days.at(-1), 1)].map((day) => localTimeOn(day));
+  const lastMidnight = midnights.at(-1);
+  const nearTasks = tasks.filter((task) => task.dueAt < lastMidnight);
+  const countsDueBefore = midnights.map((time) => nearTasks.filter((task) => task.dueAt < time).length);
+  const facts = withoutHistory(goalFacts, today);
+
+  return days.map((day, index) => {
     const at = localTimeOn(day, SUMMARY_HOUR);
-    const overdueCount = countDueBefore(localTimeOn(day));
-    const dueCount = countDueBefore(localTimeOn(addDays(day, 1))) - overdueCount;
-    return { id: `summary-${Date.parse(at)}`, at, ...summaryMessage(day, { ...goalFacts, dueCount, overdueCount }) };
+    const overdueCount = countsDueBefore[index];
+    const dueCount = countsDueBefore[index + 1] - overdueCount;
+    return { id: `summary-${Date.parse(at)}`, at, ...summaryMessage(day, { ...facts, dueCount, overdueCount }) };
   });
 }

@@ -1,9 +1,15 @@
 import { eventFinder } from "./findEvents";
 import { eventFields, hasFields, isAheadOf, tagOf } from "./taskEvent";
 
+// Each run looks at every task, and tasks are never changed in place.
+const versionByTask = new WeakMap();
+
 // An offline edit that arrives late changes a task without moving its updatedAt, so that alone would not do.
 function versionOf(task) {
-  return [task.updatedAt, task.status, task.dueAt, task.durationMin, task.title].join("|");
+  if (!versionByTask.has(task)) {
+    versionByTask.set(task, [task.updatedAt, task.status, task.dueAt, task.durationMin, task.title].join("|"));
+  }
+  return versionByTask.get(task);
 }
 
 // Every phone must pick the same copy to keep, or each would delete the other's.

@@ -1,6 +1,6 @@
-import { createSelector } from "@reduxjs/toolkit";
 import { belongsInCalendar } from "../../services/calendar/taskEvent";
 import { selectPhoneSetting } from "../phone/phoneSettingsSlice";
+import { createSubsetSelector } from "../records/createSubsetSelector";
 import { selectOwnRecords } from "../records/recordSelectors";
 
 export const CALENDAR_SETTING = "calendarId";
@@ -13,9 +13,8 @@ export function selectChosenCalendar(state) {
   return selectCalendars(state).find(({ id }) => id === selectChosenCalendarId(state));
 }
 
-export const selectCalendarTasks = createSelector([(state) => selectOwnRecords(state, "tasks")], (tasks) =>
-  tasks.filter(belongsInCalendar)
-);
+// An edit to any other task, such as a tally, leaves this as it was, and so gives the calendar no work.
+export const selectCalendarTasks = createSubsetSelector((state) => selectOwnRecords(state, "tasks"), belongsInCalendar);
 
 // Why events cannot be written on this phone, or null when nothing is known to be wrong.
 export function selectCalendarProblem(state) {

@@ -18,10 +18,9 @@ import { chooseCalendar, refreshCalendars } from "./calendarThunks";
 // Later runs, and a sign-out, wait for the run that is asking.
 const LOOKUP_TIME_OUT_MS = 3000;
 
-// The tasks are listed one by one, so that an edit to any other task, such as a tally, starts no run.
 function selectInputs(state) {
   const conditions = [selectHasLoaded(state), selectCalendarAccess(state), selectChosenCalendarId(state)];
-  return [...conditions, state.calendar.retryCount, ...selectCalendarTasks(state)];
+  return [...conditions, state.calendar.retryCount, selectCalendarTasks(state)];
 }
 
 // Keeps the phone's calendar in line with the user's tasks, whether a change was made here or came by sync.

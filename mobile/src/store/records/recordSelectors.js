@@ -1,21 +1,15 @@
 import { OWNED_COLLECTIONS } from "@fieldpace/rules/collections";
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
+import { createSelector } from "@reduxjs/toolkit";
 import { layEdits } from "../edits/layEdits";
 import { selectWaitingEdits } from "../edits/queueSlice";
 import { selectMyId } from "../session/sessionSlice";
 import { findInBuckets, listBuckets } from "./buckets";
+import { createSubsetSelector } from "./createSubsetSelector";
 
 function selectorsFor(collection) {
   const selectBuckets = (state) => state.records.collections[collection];
   const selectStored = createSelector([selectBuckets], listBuckets);
-
-  // Stays the same array while only other collections are edited.
-  const selectEdits = createSelector(
-    [selectWaitingEdits],
-    (edits) => edits.filter((edit) => edit.collection === collection),
-    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } }
-  );
+  const selectEdits = createSubsetSelector(selectWaitingEdits, (edit) => edit.collection === collection);
 
   const selectEdited = createSelector([selectBuckets, selectEdits], (buckets, edits) =>
     layEdits(edits, (id) => findInBuckets(buckets, id))
