@@ -28,7 +28,8 @@ export async function up(knex) {
       "forgetAt" timestamptz
     );
 
-    create index tasks_to_remind on tasks ("dueAt") where status = 'open' and "deletedAt" is null;
+    -- With undated tasks in it too, PostgreSQL would read all of this index to list one page of open tasks.
+    create index tasks_to_remind on tasks ("dueAt") where "dueAt" is not null and status = 'open' and "deletedAt" is null;
   `);
 }
 

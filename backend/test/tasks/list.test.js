@@ -36,6 +36,16 @@ test("undated tasks can be listed alone", async () => {
   assert.deepEqual(await titles(agent, "undated=true"), ["Undated"]);
 });
 
+test("undated tasks page without a gap or a repeat", async () => {
+  for (const title of ["A", "B", "C"]) await addTask(agent, { title });
+
+  const query = "undated=true&order=dueLatest&limit=2";
+  const { items, next } = await bodyOf(agent.get(`/tasks?${query}`));
+  const rest = await titles(agent, `${query}&after=${next}`);
+
+  assert.deepEqual([...items.map((task) => task.title), ...rest].sort(), ["A", "B", "C"]);
+});
+
 test("a range of completion days includes both ends, newest first", async () => {
   for (const [title, completedAt] of Object.entries({ MONDAY, TUESDAY, WEDNESDAY })) {
     await addTask(agent, { title, status: "done", completedAt });

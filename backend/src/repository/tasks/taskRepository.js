@@ -8,6 +8,11 @@ const ORDERS = {
   completed: { keys: [`"completedAt"`, "id"], direction: "desc" }
 };
 
+// Undated tasks tie on their due time. Leaving it out lets the index that skips the firm's tallies sort them.
+function orderOf({ order, undated }) {
+  return undated && order !== "completed" ? { ...ORDERS[order], keys: ["id"] } : ORDERS[order];
+}
+
 const EXACT_FILTERS = ["ownerId", "status", "goalId", "pipelineItemId", "activityTypeId", "outcome", "isTally"];
 
 function filterByDueTime(query, { dueFrom, dueBefore, undated, order }) {
@@ -16,7 +21,7 @@ function filterByDueTime(query, { dueFrom, dueBefore, undated, order }) {
   if (dueFrom) query.whereRaw(`${due} >= ?`, [dueFrom]);
   if (dueBefore) query.whereRaw(`${due} < ?`, [dueBefore]);
   if (dueFrom || dueBefore || undated === false) query.whereRaw(`${due} > '-infinity' and ${due} < 'infinity'`);
-  if (undated) query.whereRaw(`coalesce("dueAt", 'infinity') = 'infinity'`);
+  if (undated) query.whereNull("dueAt");
 }
 
 // `ownerIds` is optional. A tally is listed only if its owner is one of `actedForIds`, or the reader logged it.
@@ -35,7 +40,7 @@ export function readTasks(db, { reader, actedForIds, ownerIds }, filter) {
   if (filter.completedTo) query.where("completedOn", "<=", filter.completedTo);
   if (filter.completedFrom || filter.completedTo || filter.order === "completed") query.where({ status: "done" });
 
-  return readPage(query, ORDERS[filter.order], filter);
+  return readPage(query, orderOf(filter), filter);
 }
 
 export async function findOwnersDay(db, ownerId, time) {
