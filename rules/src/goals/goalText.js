@@ -1,5 +1,6 @@
 import { CURRENCIES } from "../currencies.js";
 import { briefMoneyText, numberText } from "../money.js";
+import { activityNoun } from "./activityNoun.js";
 
 export const STANDING_LABELS = {
   upcoming: "Upcoming",
@@ -9,25 +10,6 @@ export const STANDING_LABELS = {
   missed: "Missed",
   archived: "Archived"
 };
-
-// "Cold Call" loses its capitals inside a sentence; "KYC" and "LinkedIn" keep theirs.
-function midSentence(name) {
-  const isPlain = (word) => word.slice(1) === word.slice(1).toLowerCase();
-  return name.replace(/[^\s-]{2,}/g, (word) => (isPlain(word) ? word.toLowerCase() : word));
-}
-
-function pluralOf(noun) {
-  if (/(ss|x|ch|sh)$/.test(noun)) return `${noun}es`;
-  if (/[^aeiou]y$/.test(noun)) return `${noun.slice(0, -1)}ies`;
-  // A name that is a plural already, or that ends in no English letter, stays as it is.
-  return /[a-rt-z]$/i.test(noun) ? `${noun}s` : noun;
-}
-
-// An activity type's name after a count: "call" for 1, "calls" for 14.
-export function activityNoun(typeName, count) {
-  const noun = midSentence(typeName);
-  return count === 1 ? noun : pluralOf(noun);
-}
 
 // What a goal that is not about money counts: "calls", "activities", "sales".
 export function countedNoun(goal, count, activityTypes) {

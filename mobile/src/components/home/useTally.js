@@ -1,4 +1,4 @@
-import { activityNoun } from "@fieldpace/rules/goals/goalText";
+import { activityNoun } from "@fieldpace/rules/goals/activityNoun";
 import { useDispatch } from "react-redux";
 import { useDevice } from "../../hooks/useDevice";
 import { removeRecords } from "../../store/edits/editThunks";

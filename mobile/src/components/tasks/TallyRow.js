@@ -1,4 +1,4 @@
-import { activityNoun } from "@fieldpace/rules/goals/goalText";
+import { activityNoun } from "@fieldpace/rules/goals/activityNoun";
 import { numberText } from "@fieldpace/rules/money";
 import Pencil from "lucide-react-native/icons/pencil";
 import Tally5 from "lucide-react-native/icons/tally-5";

@@ -1,5 +1,5 @@
 import { addDays } from "@fieldpace/rules/days";
-import { activityNoun } from "@fieldpace/rules/goals/goalText";
+import { activityNoun } from "@fieldpace/rules/goals/activityNoun";
 import { talliesSchema } from "@fieldpace/rules/validation/tally";
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
