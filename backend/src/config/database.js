@@ -5,12 +5,20 @@ import pg from "pg";
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
+const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
+
+// Going through a Date gives the same text, but is slow, and a page of tasks holds hundreds of times.
+function isoTimeOf(text) {
+  const [, day, time, fraction] = UTC_TIMESTAMP.exec(text) ?? [];
+  return day ? `${day}T${time}.${fraction.padEnd(3, "0")}Z` : parseTimestamp(text).toISOString();
+}
+
 // By default pg would turn a date into midnight in the server's zone, and money into a string.
 const PARSERS = {
   [DATE]: (text) => text,
   [INT8]: Number,
   [NUMERIC]: Number,
-  [TIMESTAMPTZ]: (text) => parseTimestamp(text).toISOString()
+  [TIMESTAMPTZ]: isoTimeOf
 };
 
 const NETWORK_CODES = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
@@ -38,7 +46,7 @@ export function openDatabase({ databaseUrl, poolSize, databaseTimeoutMs = 0 }, l
       // A server that vanishes in the middle of a write must not keep its organization's lock.
       idle_in_transaction_session_timeout: databaseTimeoutMs,
       // Compiling a large report's plan takes longer than it saves.
-      options: "-c jit=off",
+      options: "-c jit=off -c timezone=UTC",
       types: { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) }
     },
     // With no minimum, idle connections are closed rather than left to go stale. knex replaces the ones that are cut.

@@ -1,10 +1,14 @@
+import { opaqueList, prepared } from "../prepared.js";
 import { GOAL_STATUS_SQL, OWNERS_TODAY_SQL } from "./goalSql.js";
+
+const DAYS = opaqueList("date", ":days");
 
 function goalsWithOwners(db) {
   return db("goals").join("users", "users.id", "goals.ownerId").whereNull("goals.deletedAt");
 }
 
 // The goals whose stored status no longer fits the facts, each with the status that does.
+// Each completed task runs this under the lock, and planning it takes longer than running it.
 export function findOutdatedStatuses(db, { ids, orgId, ownerIds, days }, now) {
   const query = goalsWithOwners(db)
     .select("goals.id", "goals.ownerId", "goals.title", db.raw(`${GOAL_STATUS_SQL} as status`, { now }))
@@ -12,9 +16,9 @@ export function findOutdatedStatuses(db, { ids, orgId, ownerIds, days }, now) {
 
   if (ids) query.whereRaw("goals.id = any(?)", [ids]);
   if (orgId) query.where("users.orgId", orgId);
-  if (ownerIds) query.whereRaw(`goals."ownerId" = any(?)`, [ownerIds]);
-  if (days) query.whereRaw(`goals."startDate" <= any(:days) and goals."endDate" >= any(:days)`, { days });
-  return query;
+  if (ownerIds) query.whereRaw(`goals."ownerId" = any(${opaqueList("uuid")})`, [ownerIds]);
+  if (days) query.whereRaw(`goals."startDate" <= any(${DAYS}) and goals."endDate" >= any(${DAYS})`, { days });
+  return prepared(query);
 }
 
 export async function saveGoalStatus(db, id, status, seq) {
