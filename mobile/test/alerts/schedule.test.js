@@ -101,3 +101,22 @@ test("signing out cancels the reminders and the summaries", async () => {
 
   expect(["reminder", "summary"].flatMap((kind) => phone.device.notifications.scheduled(kind))).toEqual([]);
 });
+
+test.each([
+  ["13:20", "13:25"],
+  ["13:27", "13:30"]
+])("a task for 13:30 that reaches the phone at %s reminds at %s", async (arrival, reminder) => {
+  const { firm, phone, task, scheduled } = await agentWithTaskAtTwo();
+  await firm.manager.patch(`/tasks/${task.id}`, { dueAt: todayAt("13:30") });
+  phone.device.clock.set(todayAt(arrival));
+
+  expect(await scheduled("reminder")).toMatchObject([{ at: todayAt(reminder), body: "Due at 13:30" }]);
+});
+
+test("a task that has had its reminder gets no second one when the app starts again", async () => {
+  const { phone, scheduled } = await agentWithTaskAtTwo();
+  phone.device.clock.set(todayAt("13:50"));
+  await phone.restart();
+
+  expect(await scheduled("reminder")).toMatchObject([{ at: todayAt("13:45") }]);
+});

@@ -2,6 +2,7 @@ import { wantsKind } from "@fieldpace/rules/notifications";
 import { shallowEqual } from "react-redux";
 import { KIND_NAMES } from "../../constants/notificationKinds";
 import { createAlertSchedule } from "../../services/alerts/alertSchedule";
+import { allowForShortNotice, reminderTimesOf } from "../../services/alerts/shortNotice";
 import { selectToday } from "../clock/clockSlice";
 import { followStore } from "../phone/followStore";
 import { phoneSettingChanged, selectPhoneSetting } from "../phone/phoneSettingsSlice";
@@ -17,6 +18,7 @@ import watchReadMarks from "./watchReadMarks";
 const RAISED_ON_SYNC = ["assigned", "achieved"];
 // The unread messages that this phone has dealt with. It has no value until the first load after a sign-in.
 const RAISED_SETTING = "raisedNotificationIds";
+const TIMES_SETTING = "reminderTimes";
 
 function selectInputs(state) {
   const records = ["tasks", "goals", "production", "notifications"].map((name) => selectOwnRecords(state, name));
@@ -29,6 +31,7 @@ export default function watchAlerts(store, { device, api }) {
   const { dispatch, getState } = store;
   const schedule = createAlertSchedule(device);
   const saveRaisedIds = (value) => dispatch(phoneSettingChanged({ name: RAISED_SETTING, value }));
+  const saveReminderTimes = (value) => dispatch(phoneSettingChanged({ name: TIMES_SETTING, value }));
 
   async function raiseNewMessages(state) {
     const messages = selectUnread(state).filter(({ kind }) => RAISED_ON_SYNC.includes(kind));
@@ -43,6 +46,17 @@ export default function watchAlerts(store, { device, api }) {
     await saveRaisedIds(ids);
   }
 
+  async function scheduleAlerts(state) {
+    const now = new Date(device.now()).toISOString();
+    const earlierTimes = selectPhoneSetting(state, TIMES_SETTING) ?? {};
+    const mayAlert = selectNotificationAccess(state) === "granted";
+    const plan = mayAlert ? allowForShortNotice(planAlerts(state, now), earlierTimes, now) : [];
+    await schedule.replaceWith(plan);
+
+    const times = reminderTimesOf(plan);
+    if (!shallowEqual(times, earlierTimes)) await saveReminderTimes(times);
+  }
+
   async function catchUp({ isResuming }) {
     // A phone that allows no background work still gets its reminders.
     if (isResuming)
@@ -55,7 +69,7 @@ export default function watchAlerts(store, { device, api }) {
     const state = getState();
     if (!selectHasLoaded(state)) return;
     await raiseNewMessages(state);
-    await schedule.replaceWith(access === "granted" ? planAlerts(state, new Date(device.now()).toISOString()) : []);
+    await scheduleAlerts(state);
   }
 
   const alerts = followStore(store, device, { selectInputs, catchUp });
@@ -70,6 +84,7 @@ export default function watchAlerts(store, { device, api }) {
       await Promise.allSettled([
         schedule.clear(),
         saveRaisedIds(null),
+        saveReminderTimes(null),
         device.backgroundSync.disable(),
         pushToken.clear(reason)
       ]);
