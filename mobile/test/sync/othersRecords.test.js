@@ -1,6 +1,8 @@
+import { listWithEdits, selectAnsweredRecord, selectEditsSince } from "../../src/store/server/answerSelectors";
 import { answerKey, selectAnswer } from "../../src/store/server/answersSlice";
 import { loadAnswer, loadNextPage } from "../../src/store/server/serverThunks";
 import { selectIsOffline } from "../../src/store/sync/connectionSlice";
+import { changeTaskStatus } from "../../src/store/tasks/taskThunks";
 import { unreachable } from "../fakes/network";
 import { create, newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
@@ -56,4 +58,37 @@ test("one route that fails does not put the phone offline", async () => {
   await phone.dispatch(loadAnswer("/tasks"));
 
   expect(phone.select(selectIsOffline)).toBe(false);
+});
+
+test("a next page does not bring back the old version of a task that was edited since the first", async () => {
+  const params = { limit: 1 };
+  await create(firm.agent, "/tasks", { title: "Second" });
+  await phone.dispatch(loadAnswer("/tasks", params));
+  await phone.dispatch(changeTaskStatus(listedTasks(params)[0], "done"));
+  await phone.synced();
+  await phone.dispatch(loadNextPage("/tasks", params));
+
+  const { data, revision } = phone.select(selectAnswer, answerKey("/tasks", params));
+  const shown = listWithEdits(data.items, phone.select(selectEditsSince, "tasks", revision), "tasks", params);
+  expect(shown.map(({ status }) => status).sort()).toEqual(["done", "open"]);
+});
+
+test("of two stored copies of a task, the one that was fetched last is shown", async () => {
+  await phone.dispatch(loadAnswer(`/tasks/${task.id}`));
+  await firm.agent.patch(`/tasks/${task.id}`, { title: "Annual review" });
+  await phone.dispatch(loadAnswer("/tasks"));
+  phone.goOffline();
+  await phone.restart();
+  await phone.dispatch(loadAnswer("/tasks"));
+  await phone.dispatch(loadAnswer(`/tasks/${task.id}`));
+
+  expect(phone.select(selectAnsweredRecord, "tasks", task.id).title).toBe("Annual review");
+});
+
+test("a task that a manager completes counts on the day that it is for its owner", async () => {
+  await firm.agent.patch("/me", { timeZone: "Pacific/Auckland" });
+  await phone.dispatch(changeTaskStatus(task, "done"));
+  await phone.synced();
+
+  expect((await firm.agent.get(`/tasks/${task.id}`)).body.completedOn).toBe("2027-01-08");
 });

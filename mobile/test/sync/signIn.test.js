@@ -2,6 +2,7 @@ import { selectWaitingCount } from "../../src/store/edits/queueSlice";
 import { callServer } from "../../src/store/server/serverThunks";
 import { selectEndReason, selectSessionStatus } from "../../src/store/session/sessionSlice";
 import { signIn, signOut } from "../../src/store/session/sessionThunks";
+import { selectIsOffline } from "../../src/store/sync/connectionSlice";
 import { eventually } from "../support/eventually";
 import { create, newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
@@ -123,4 +124,13 @@ test("a new install starts signed out, although the keychain kept the old tokens
   await phone.restart();
 
   expect(phone.select(selectSessionStatus)).toBe("signedOut");
+});
+
+test("a phone that signed out offline is no longer offline once a sign-in has got through", async () => {
+  phone.goOffline();
+  await phone.dispatch(signOut());
+  phone.goOnline();
+  await phone.dispatch(signIn({ email: firm.agent.email, password: firm.agent.password }));
+
+  expect(phone.select(selectIsOffline)).toBe(false);
 });

@@ -79,7 +79,8 @@ export function addRecord(collection, fields) {
 
 // Only fields that differ from `record` are sent, so that the edit cannot undo what someone else changed meanwhile.
 // An editor therefore passes the record as it was when the editor opened.
-export function editRecord(collection, record, fields) {
+// `guesses` are values that the server will fill in. They are shown until it has, and never sent.
+export function editRecord(collection, record, fields, guesses) {
   return async (dispatch) => {
     const differing = Object.keys(fields).filter((name) => fields[name] !== undefined && fields[name] !== record[name]);
     if (differing.length === 0) return record;
@@ -87,7 +88,7 @@ export function editRecord(collection, record, fields) {
     const groupOf = (name) => FIELD_GROUPS[collection].find((group) => group.includes(name)) ?? [name];
     const valueOf = (name) => (differing.includes(name) ? fields[name] : record[name]);
     const changes = Object.fromEntries(differing.flatMap(groupOf).map((name) => [name, valueOf(name)]));
-    return dispatch(onlyRecordOf(queueEdits([{ action: "edit", collection, base: record, changes }])));
+    return dispatch(onlyRecordOf(queueEdits([{ action: "edit", collection, base: record, changes, guesses }])));
   };
 }
 

@@ -35,10 +35,11 @@ export const selectAnsweredRecord = createSelector(
     const path = COLLECTION_PATHS[collection];
     if (answers[answerKey(`${path}/${id}`)]?.error?.status === 404) return null;
 
-    let latest = { record: undefined, revision: -1 };
-    for (const [key, { data, revision }] of Object.entries(answers)) {
+    let latest = { record: undefined, revision: -1, fetchedAt: "" };
+    for (const [key, { data, revision, fetchedAt }] of Object.entries(answers)) {
       const record = data && key.startsWith(path) && (data.items ?? [data]).find((item) => item.id === id);
-      if (record && revision >= latest.revision) latest = { record, revision };
+      const isLater = revision === latest.revision ? fetchedAt >= latest.fetchedAt : revision > latest.revision;
+      if (record && isLater) latest = { record, revision, fetchedAt };
     }
     const edits = accepted.filter((edit) => edit.id === id && edit.revision > latest.revision);
     return edits.length > 0 ? layEdits(edits, () => latest.record).get(id) : latest.record;

@@ -25,9 +25,8 @@ export function callServer(config) {
   };
 }
 
-function updateAnswer(key, fetchData) {
+function updateAnswer(key, revision, fetchData) {
   return async (dispatch, getState, { device, session }) => {
-    const revision = selectRevision(getState());
     const isWanted = () => !session.ending && !selectIsOvertaken(getState(), key, revision);
     try {
       const answer = { data: await fetchData(), fetchedAt: new Date(device.now()).toISOString() };
@@ -71,7 +70,7 @@ export function loadAnswer(url, params) {
 
     const lengthBefore = selectAnswer(getState(), key)?.data?.items?.length ?? 0;
     await dispatch(
-      updateAnswer(key, async () => {
+      updateAnswer(key, selectRevision(getState()), async () => {
         let data = await api.call({ url, params });
         while (data.next && data.items?.length < lengthBefore) data = await withNextPage(api, url, params, data);
         return data;
@@ -80,10 +79,15 @@ export function loadAnswer(url, params) {
   };
 }
 
+// The longer list keeps the revision of its first page, so that the edits made since are still laid over it.
 export function loadNextPage(url, params) {
   return async (dispatch, getState, { api }) => {
     const key = answerKey(url, params);
-    const list = selectAnswer(getState(), key)?.data;
-    if (list?.next) await dispatch(updateAnswer(key, () => withNextPage(api, url, params, list)));
+    const { data: list, revision } = selectAnswer(getState(), key) ?? {};
+    if (!list?.next) return;
+
+    await dispatch(updateAnswer(key, revision, () => withNextPage(api, url, params, list)));
+    const wasReloadedMeanwhile = selectAnswer(getState(), key)?.revision > revision;
+    if (wasReloadedMeanwhile) await dispatch(loadNextPage(url, params));
   };
 }

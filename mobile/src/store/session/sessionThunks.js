@@ -1,5 +1,6 @@
 import { startSyncLoop } from "../../services/server/syncLoop";
 import { openUserStorage } from "../../storage/userStorage";
+import { noteReachable } from "../sync/connectionSlice";
 import { syncOnce } from "../sync/syncThunks";
 import { sessionEnded, sessionOpened } from "./sessionSlice";
 
@@ -24,7 +25,8 @@ function resumeSession() {
   return async (dispatch, getState, { signInStorage }) => {
     // Android cannot decrypt the secure store once its key is lost. Signing in again finds the queue as it was.
     const signIn = await signInStorage.load().catch(() => null);
-    await dispatch(signIn ? openSession(signIn) : sessionEnded(null));
+    const startSignedOut = () => dispatch(sessionEnded(null));
+    await (signIn ? dispatch(openSession(signIn)).catch(startSignedOut) : startSignedOut());
   };
 }
 
@@ -41,6 +43,7 @@ function enter(url, data) {
     const { accessToken, refreshToken, user, organization } = await api.callSignedOut({ method: "post", url, data });
     const signIn = { tokens: { accessToken, refreshToken }, account: { user, organization } };
     await signInStorage.save(signIn);
+    dispatch(noteReachable(true));
     await dispatch(openSession(signIn));
   };
 }
