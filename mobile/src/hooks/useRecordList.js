@@ -1,6 +1,7 @@
 import { COLLECTION_PATHS } from "@fieldpace/rules/collections";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
+import { selectIdsInScope } from "../store/records/ownerSelectors";
 import { filterRecords, sortRecords } from "../store/records/recordFilters";
 import { selectHasLoaded, selectOwnRecords } from "../store/records/recordSelectors";
 import { listWithEdits, selectEditsSince } from "../store/server/answerSelectors";
@@ -13,6 +14,7 @@ const NONE = [];
 
 // The records that match a list route's filter: from the phone when they are the user's own, and otherwise from the
 // server, a page at a time. The queue is laid over both. A null filter gives no records.
+// Until a list `isRead`, its items are only those that were edited on this phone.
 export function useRecordList(collection, inlineFilter) {
   const filter = useSteadyValue(inlineFilter);
   const myId = useSelector(selectMyId);
@@ -21,13 +23,19 @@ export function useRecordList(collection, inlineFilter) {
 
   const answer = useServerAnswer(isRemote ? COLLECTION_PATHS[collection] : null, filter);
   const edits = useSelector((state) => (isRemote ? selectEditsSince(state, collection, answer.revision) : NONE));
+  const ownerIds = useSelector((state) => (filter?.scope ? selectIdsInScope(state, filter.scope) : null));
   const own = useSelector((state) => (isOwn ? selectOwnRecords(state, collection) : NONE));
   const isFirstPull = useSelector((state) => !selectHasLoaded(state) && !selectIsOffline(state));
 
   const items = useMemo(() => {
     if (isOwn) return sortRecords(filterRecords(own, { ...filter, ownerId: null }), collection, filter);
-    return listWithEdits(answer.data?.items ?? NONE, edits, collection, filter);
-  }, [isOwn, own, answer.data, edits, collection, filter]);
+    return listWithEdits(answer.data?.items ?? NONE, edits, collection, { ...filter, scope: null, ownerIds });
+  }, [isOwn, own, answer.data, edits, collection, filter, ownerIds]);
 
-  return { ...answer, items, isLoading: isOwn ? isFirstPull : answer.isLoading };
+  return {
+    ...answer,
+    items,
+    isLoading: isOwn ? isFirstPull : answer.isLoading,
+    isRead: isOwn ? !isFirstPull : Boolean(answer.data)
+  };
 }

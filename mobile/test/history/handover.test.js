@@ -61,3 +61,19 @@ test("someone with no open work has nothing to hand over", async () => {
   await phone.see("Nothing to hand over");
   expect(phone.sees("Hand over")).toBe(false);
 });
+
+test("a slow handover does not close the screen that the manager went back to", async () => {
+  await create(firm.agent, "/tasks", { title: "Send forms" });
+  const phone = await openHandover();
+  await chooseColleague(phone);
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  phone.device.network.intercept((request, send) => held.then(send));
+
+  await phone.tap("Hand over");
+  await phone.goBack();
+  letThrough();
+
+  await phone.see("Handed over to Cole Colleague");
+  expect(phone.title()).toBe("User");
+});

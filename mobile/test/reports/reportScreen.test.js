@@ -161,3 +161,14 @@ test("started offline, the last copy of the report shows with its time", async (
   await phone.see(/^Saved copy · Today \d\d:\d\d$/);
   expect(phone.sees("$1,200.00")).toBe(true);
 });
+
+test("an outcome's figure opens each of its calls, by prospect", async () => {
+  const { agent, types, stages } = await newFirm();
+  const { id } = await create(agent, "/pipeline-items", { prospectName: "Harbor Dental", stageId: stages.New.id });
+  await addDoneTask(agent, types.Call, "2027-01-05", { isTally: true, outcome: "spoke", pipelineItemId: id });
+  const phone = await openReports(agent);
+  await phone.tap("Spoke");
+
+  await phone.see("Call · Harbor Dental");
+  expect(phone.sees("Reopen Call")).toBe(false);
+});

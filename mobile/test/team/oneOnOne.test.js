@@ -85,3 +85,16 @@ test("the sheet is shared as a PDF", async () => {
     ])
   );
 });
+
+test("an overdue commitment that is moved offline shows its new day", async () => {
+  const phone = await openSheet((await firmAfterAWeeksWork()).manager);
+  await phone.tap("Book the seminar");
+  await phone.tap("Move to…");
+  phone.goOffline();
+  await phone.tap("Tomorrow");
+  await phone.see(/^Task moved/);
+  await phone.goBack();
+  await phone.see("Agreed last time");
+
+  expect(textsAfter(phone, "Book the seminar", 2)).toEqual(["Due 8 Jan", "Open"]);
+});

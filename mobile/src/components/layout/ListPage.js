@@ -6,6 +6,7 @@ import { spacing } from "../../constants/theme";
 import { useRefresh } from "../../hooks/useRefresh";
 import ErrorState from "../feedback/ErrorState";
 import LoadingState from "../feedback/LoadingState";
+import Notice from "../feedback/Notice";
 import SavedCopyNote from "../feedback/SavedCopyNote";
 import { usePageEndPadding } from "./pageEnd";
 import { pullToRefresh } from "./pullToRefresh";
@@ -16,6 +17,8 @@ const FOLLOW_THE_TOP = { disabled: true };
 // FlashList loses track of its spare rows when records come and go. It then draws a row twice, or throws for a row past
 // the end. So it keeps none, and reuses only a row that leaves the screen as another comes in.
 const SPARE_ROWS = 0;
+
+const ONLY_EDITS = "Only your own changes are shown. The rest could not be loaded.";
 
 const idOf = (item) => item.id;
 
@@ -36,6 +39,7 @@ export default function ListPage({ list, data = list.items, header, empty, ...fl
   const paddingBottom = usePageEndPadding();
   const refresh = useRefresh(list?.refresh);
   const isSavedCopy = Boolean(list?.error && list.fetchedAt);
+  const hasOnlyEdits = Boolean(list?.error && !list.fetchedAt) && data.length > 0;
   const canLoadMore = Boolean(list?.hasMore && !list.error);
 
   return (
@@ -45,8 +49,11 @@ export default function ListPage({ list, data = list.items, header, empty, ...fl
       ListEmptyComponent={<NoRows empty={empty} list={list} />}
       ListFooterComponent={canLoadMore ? <LoadingState /> : null}
       ListHeaderComponent={
-        <View style={[styles.header, (isSavedCopy || header) && styles.filledHeader]}>
+        <View style={[styles.header, (isSavedCopy || hasOnlyEdits || header) && styles.filledHeader]}>
           {isSavedCopy && <SavedCopyNote source={list} />}
+          {hasOnlyEdits && (
+            <Notice actionLabel="Try again" message={ONLY_EDITS} onAction={list.refresh} tone="neutral" />
+          )}
           {header}
         </View>
       }

@@ -1,19 +1,23 @@
 import { moneyText } from "@fieldpace/rules/money";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
+import { removeWin } from "../../store/pipeline/saleThunks";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import Button from "../basics/Button";
 import Dialog from "../dialogs/Dialog";
 import { salesTotal } from "./salesTotal";
 import { useSaleRemoval } from "./useSaleRemoval";
 
-export default function KeepProductionDialog({ prospect, sales, onClose }) {
+// Of sales that could not be read, only the win can be deleted, since its id follows from the prospect's.
+export default function KeepProductionDialog({ prospect, sales: { items, hasUnread }, onClose }) {
+  const dispatch = useDispatch();
   const currency = useSelector(selectCurrency);
   const removeSales = useSaleRemoval();
-  const amount = moneyText(salesTotal(sales).total, currency);
+  const amount = hasUnread ? "production" : moneyText(salesTotal(items).total, currency);
 
   function onRemove() {
     onClose();
-    removeSales(sales);
+    if (hasUnread) dispatch(removeWin(prospect));
+    else removeSales(items);
   }
 
   return (
@@ -23,7 +27,7 @@ export default function KeepProductionDialog({ prospect, sales, onClose }) {
       title="Keep its production?"
     >
       <Button label="Keep production" onPress={onClose} />
-      <Button label="Delete production" onPress={onRemove} variant="danger" />
+      <Button label={hasUnread ? "Delete the winning sale" : "Delete production"} onPress={onRemove} variant="danger" />
     </Dialog>
   );
 }

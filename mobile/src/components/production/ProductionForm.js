@@ -7,15 +7,15 @@ import { useEditor } from "../../hooks/useEditor";
 import { useRecord } from "../../hooks/useRecord";
 import { selectToday } from "../../store/clock/clockSlice";
 import { addRecord, editRecord } from "../../store/edits/editThunks";
-import { hasProduction } from "../../store/pipeline/prospectSelectors";
 import { recordWin } from "../../store/pipeline/saleThunks";
-import { selectCurrency, selectStagesById, selectViewer } from "../../store/records/organizationSelectors";
+import { selectCurrency, selectStagesById } from "../../store/records/organizationSelectors";
+import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
 import { showToast } from "../feedback/toasts";
 import OwnerField from "../forms/OwnerField";
 import FormPage from "../layout/FormPage";
 import ProspectPickerRow from "../pipeline/ProspectPickerRow";
 import RecordActions from "../pipeline/RecordActions";
-import { useProspectRecords } from "../prospect/useProspectRecords";
+import { useProspectSales } from "../prospect/useProspectRecords";
 import RowGroup from "../rows/RowGroup";
 import ValueRow from "../rows/ValueRow";
 import { expectedSale } from "./expectedSale";
@@ -25,15 +25,15 @@ import { useSaleRemoval } from "./useSaleRemoval";
 // True when the prospect is won and is known to have no sale. Its first sale is then its win, however it is entered.
 function useAwaitsWin(prospect) {
   const isWon = useSelector(selectStagesById)[prospect?.stageId]?.kind === "won";
-  const sales = useProspectRecords("production", isWon ? prospect : null);
-  return isWon && !sales.isLoading && !sales.error && !hasProduction(prospect, sales.items);
+  const sales = useProspectSales(isWon ? prospect : null);
+  return isWon && sales.isRead && !sales.isRecorded;
 }
 
 // Edits `sale`, or without one records a sale that starts from `defaults`.
 export default function ProductionForm({ sale, defaults }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const viewer = useSelector(selectViewer);
+  const defaultOwnerId = useSelector((state) => selectOwnerOfNewRecord(state, defaults?.ownerId));
   const currency = useSelector(selectCurrency);
   const today = useSelector(selectToday);
   const removeSales = useSaleRemoval();
@@ -42,7 +42,7 @@ export default function ProductionForm({ sale, defaults }) {
     ...PRODUCTION_DEFAULTS,
     date: today,
     ...defaults,
-    ownerId: defaults?.ownerId ?? viewer.id,
+    ownerId: defaultOwnerId,
     amount: ""
   };
   const form = useEditor({

@@ -6,7 +6,7 @@ import { useDevice } from "../../hooks/useDevice";
 import { useEditor } from "../../hooks/useEditor";
 import { addRecord, editRecord } from "../../store/edits/editThunks";
 import { selectCurrency, selectStages } from "../../store/records/organizationSelectors";
-import { selectMyId } from "../../store/session/sessionSlice";
+import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
 import { showToast } from "../feedback/toasts";
 import ChipsField from "../forms/ChipsField";
 import MoneyField from "../forms/MoneyField";
@@ -19,7 +19,7 @@ import { expectedSale } from "../production/expectedSale";
 import RowGroup from "../rows/RowGroup";
 import ContactPickerButton from "./ContactPickerButton";
 import DuplicateNotice from "./DuplicateNotice";
-import { useProspectRecords } from "./useProspectRecords";
+import { useProspectSales } from "./useProspectRecords";
 import { useStageQuestion } from "./useStageQuestion";
 
 // Autofill would offer the user's own name and number, and autocorrect would mend the prospect's.
@@ -32,20 +32,14 @@ export default function ProspectForm({ prospect, defaults }) {
   const { newId } = useDevice();
   // Known from the start, so that a prospect that has just been saved is not taken for its own duplicate.
   const [id] = useState(() => prospect?.id ?? newId());
-  const myId = useSelector(selectMyId);
+  const ownerId = useSelector((state) => selectOwnerOfNewRecord(state, defaults?.ownerId));
   const currency = useSelector(selectCurrency);
   const stages = useSelector(selectStages);
-  const sales = useProspectRecords("production", prospect);
-  const stageQuestion = useStageQuestion(sales.items, () => navigation.goBack());
+  const sales = useProspectSales(prospect);
+  const stageQuestion = useStageQuestion(sales, () => navigation.goBack());
 
   const stageId = stages.find((stage) => stage.kind === "open" && !stage.archived)?.id;
-  const first = prospect ?? {
-    ...PROSPECT_DEFAULTS,
-    prospectName: "",
-    stageId,
-    ...defaults,
-    ownerId: defaults?.ownerId ?? myId
-  };
+  const first = prospect ?? { ...PROSPECT_DEFAULTS, prospectName: "", stageId, ...defaults, ownerId };
 
   function onSaved(saved) {
     if (stageQuestion.ask(saved, prospect?.stageId)) return;

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Banknote from "lucide-react-native/icons/banknote";
 import { useState } from "react";
-import { hasProduction } from "../../store/pipeline/prospectSelectors";
 import Button from "../basics/Button";
 import SaleRow from "../production/SaleRow";
 import WinDialog from "../production/WinDialog";
@@ -11,7 +10,7 @@ import ProspectSection from "./ProspectSection";
 export default function ProspectSales({ prospect, isWon, list, isReadOnly }) {
   const navigation = useNavigation();
   const [isRecording, setIsRecording] = useState(false);
-  const isRecorded = hasProduction(prospect, list.items);
+  const { isRecorded } = list;
   const onAdd = () =>
     navigation.navigate("ProductionEditor", { defaults: { pipelineItemId: prospect.id, ownerId: prospect.ownerId } });
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { hasProduction } from "../../store/pipeline/prospectSelectors";
 import { selectStagesById } from "../../store/records/organizationSelectors";
 import KeepProductionDialog from "../production/KeepProductionDialog";
 import WinDialog from "../production/WinDialog";
 
 // What a stage move asks: to record the sale on winning, and whether to keep it on leaving a won stage.
 // `ask(moved, fromStageId)` gives whether there is a question. The screen draws `dialog`.
+// `sales` comes from useProspectSales.
 export function useStageQuestion(sales, onAnswered) {
   const stagesById = useSelector(selectStagesById);
   const [moved, setMoved] = useState(null);
@@ -14,7 +14,8 @@ export function useStageQuestion(sales, onAnswered) {
 
   function hasQuestion(prospect, fromStageId) {
     if (prospect.stageId === fromStageId) return false;
-    return isWon(prospect.stageId) ? !hasProduction(prospect, sales) : isWon(fromStageId) && sales.length > 0;
+    if (isWon(prospect.stageId)) return !sales.isRecorded;
+    return isWon(fromStageId) && (sales.items.length > 0 || sales.hasUnread);
   }
 
   function ask(prospect, fromStageId) {

@@ -1,10 +1,12 @@
 import { actsFor, PRIVATE_TASK_FIELDS, taskAccess } from "@fieldpace/rules/access";
 import { TASK_DEFAULTS, taskFields } from "@fieldpace/rules/validation/task";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useEditor } from "../../hooks/useEditor";
 import { addRecord, editRecord } from "../../store/edits/editThunks";
 import { selectActivityTypes, selectViewer } from "../../store/records/organizationSelectors";
+import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
 import { durationText } from "../../utils/dateText";
 import CalendarSwitch from "../calendar/CalendarSwitch";
 import { showToast } from "../feedback/toasts";
@@ -43,11 +45,13 @@ export default function TaskForm({ task, defaults = {} }) {
   const navigation = useNavigation();
   const viewer = useSelector(selectViewer);
   const activityTypes = useSelector(selectActivityTypes);
+  const defaultOwnerId = useSelector((state) => selectOwnerOfNewRecord(state, defaults.ownerId));
 
-  const seesPrivateFields = !task || taskAccess(viewer, task) === "full";
+  // Settled once, so that a change of team cannot take the notes away while they are typed.
+  const [seesPrivateFields] = useState(!task || taskAccess(viewer, task) === "full");
   const names = seesPrivateFields ? [...OPEN_FIELDS, ...PRIVATE_TASK_FIELDS] : OPEN_FIELDS;
-  const blank = { ...TASK_DEFAULTS, title: "", ownerId: viewer.id };
-  const first = byName(names, (name) => (task ?? defaults)[name] ?? blank[name]);
+  const source = task ?? { title: "", ...defaults, ownerId: defaultOwnerId };
+  const first = byName(names, (name) => source[name] ?? TASK_DEFAULTS[name]);
 
   const form = useEditor({
     schema: taskFields.pick(byName(names, () => true)),

@@ -28,7 +28,7 @@ function TaskRow({ task, isReadOnly, isUnderOverdue, ...summarySettings }) {
   const actions = useTaskActions();
   const today = useSelector(selectToday);
   const detail = useTaskSummary(task, summarySettings);
-  const canEdit = useSelector((state) => !isReadOnly && canEditTask(selectViewer(state), task));
+  const canEdit = useSelector((state) => !isReadOnly && !task.isTally && canEditTask(selectViewer(state), task));
 
   const isOpen = task.status === "open";
   const isLate = isOverdue(task, today);

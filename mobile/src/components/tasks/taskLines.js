@@ -18,10 +18,6 @@ function sectionFinder(filter, today) {
   };
 }
 
-function isTallyLine(line) {
-  return line.task.isTally;
-}
-
 // In the order of their names, so that the lines keep their places while tallies come and go.
 function mergeTallies(lines, isPartial) {
   const keyed = lines.map(({ task }) => ({ task, id: `${task.completedOn} ${task.ownerId} ${task.activityTypeId}` }));
@@ -39,6 +35,8 @@ function mergeTallies(lines, isPartial) {
 // Turns sorted tasks into the lines of a list: each section's heading, one line for each person's tallies of a type,
 // and its tasks. When more pages are to come, the last section's tallies are only those counted so far.
 export function taskLines(tasks, { filter, today, hasMore }) {
+  // Calls with one outcome are listed one by one, since it matters whom they were with.
+  const isTallyLine = (line) => line.task.isTally && !filter.outcome;
   const sectionOf = sectionFinder(filter, today);
   const sections = groupRows(
     tasks.map((task) => ({ kind: "task", id: task.id, task, section: sectionOf(task) })),

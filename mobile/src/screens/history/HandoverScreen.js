@@ -85,7 +85,7 @@ export default function HandoverScreen({ navigation, route }) {
     onSave: (data) => dispatch(callServer({ method: "post", url, data })),
     onSaved() {
       showToast(`Handed over to ${usersById[form.getValues("newOwnerId")].name}`);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     }
   });
 

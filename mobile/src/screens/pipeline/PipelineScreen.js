@@ -38,7 +38,8 @@ export default function PipelineScreen() {
   const search = useSettledText(typed.trim());
   const filter = { ...whose, stageId, attention, search };
   const list = useProspects(filter);
-  const lines = useMemo(() => stageLines(list.items, stages, list.data?.stages), [list.items, list.data, stages]);
+  const totals = list.hasMore ? list.data.stages : undefined;
+  const lines = useMemo(() => stageLines(list.items, stages, totals), [list.items, stages, totals]);
 
   function onClear() {
     setTyped("");

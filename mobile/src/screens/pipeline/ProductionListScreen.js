@@ -67,7 +67,7 @@ export default function ProductionListScreen({ navigation, route }) {
           />
         }
         getItemType={typeOfLine}
-        header={lines.length > 0 && <TotalCard filter={filter} list={list} />}
+        header={list.isRead && lines.length > 0 && <TotalCard filter={filter} list={list} />}
         list={list}
         renderItem={renderLine}
       />

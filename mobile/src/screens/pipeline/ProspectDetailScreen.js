@@ -14,7 +14,7 @@ import ProspectSales from "../../components/prospect/ProspectSales";
 import ProspectTasks from "../../components/prospect/ProspectTasks";
 import StageCard from "../../components/prospect/StageCard";
 import StageHistory from "../../components/prospect/StageHistory";
-import { useProspectRecords, useStageHistory } from "../../components/prospect/useProspectRecords";
+import { useProspectRecords, useProspectSales, useStageHistory } from "../../components/prospect/useProspectRecords";
 import RowGroup from "../../components/rows/RowGroup";
 import ValueRow from "../../components/rows/ValueRow";
 import { textStyles } from "../../constants/theme";
@@ -52,10 +52,10 @@ function ProspectDetail({ prospect, lookup, isReadOnly }) {
   const today = useSelector(selectToday);
   const stage = useSelector(selectStagesById)[prospect.stageId];
   const tasks = useProspectRecords("tasks", prospect);
-  const sales = useProspectRecords("production", prospect);
+  const sales = useProspectSales(prospect);
   const moves = useStageHistory(prospect);
 
-  const isKnown = [tasks, sales, moves].every((list) => !list.isLoading && (!list.error || list.fetchedAt));
+  const isKnown = [tasks, sales, moves].every((list) => list.isRead);
   const ownersTasks = tasks.items.filter((task) => task.ownerId === prospect.ownerId);
   const facts = prospectFacts(prospect, { tasks: ownersTasks, moves: moves.items, sales: sales.items });
 
@@ -77,7 +77,7 @@ function ProspectDetail({ prospect, lookup, isReadOnly }) {
         stage={stage}
         standing={isKnown && standingOf(stage, facts, today)}
       />
-      {stage && <StageCard isReadOnly={isReadOnly} prospect={prospect} sales={sales.items} stage={stage} />}
+      {stage && <StageCard isReadOnly={isReadOnly} prospect={prospect} sales={sales} stage={stage} />}
       <ProspectSales isReadOnly={isReadOnly} isWon={stage?.kind === "won"} list={sales} prospect={prospect} />
       <ProspectTasks isReadOnly={isReadOnly} list={tasks} prospect={prospect} />
       <SectionTitle title="Details" />

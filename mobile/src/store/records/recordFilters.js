@@ -4,6 +4,7 @@ const sameField = (name) => (value) => (record) => record[name] === value;
 
 const FILTERS = {
   ownerId: sameField("ownerId"),
+  ownerIds: (ids) => (record) => ids.includes(record.ownerId),
   status: sameField("status"),
   goalId: sameField("goalId"),
   pipelineItemId: sameField("pipelineItemId"),

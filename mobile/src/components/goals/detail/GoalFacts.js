@@ -27,7 +27,7 @@ export default function GoalFacts({ goal, isReadOnly }) {
   const myId = useSelector(selectMyId);
   const nameOf = (id) => (id === myId ? "Me" : usersById[id]?.name);
   const records = recordsBehind(goal);
-  const onRecords = () => navigation.push(records.route, { title: goal.title, filter: records.filter, isReadOnly });
+  const onRecords = () => navigation.navigate(records.route, { title: goal.title, filter: records.filter, isReadOnly });
 
   return (
     <RowGroup>
