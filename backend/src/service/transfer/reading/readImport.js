@@ -43,7 +43,7 @@ function problemsAbove({ rowsAbove, columns }) {
 }
 
 function noNameColumn({ header, rows, layout }) {
-  const mayBeUnsplit = layout.separator && rows[0].cells.some(holdsSeparator);
+  const mayBeUnsplit = layout.separator && rows.some(({ cells }) => cells.some(holdsSeparator));
   const advice = mayBeUnsplit
     ? "Check the separator, or choose which column holds them."
     : "Choose which column holds them.";
