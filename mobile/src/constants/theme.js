@@ -27,7 +27,6 @@ export const colors = {
   onDark: "#ffffff",
   onDarkMuted: "#cbd5e1",
   onDarkMint: "#d1fae5",
-  onDarkDanger: "#fda29b",
   tag: "#312e81",
   onTag: "#e0e7ff",
 
@@ -54,7 +53,7 @@ export const colors = {
 export const tones = {
   success: { text: "#067647", fill: "#ecfdf3", border: "#abefc6", onDark: colors.brightGreen },
   warning: { text: "#b54708", fill: "#fffaeb", border: "#fedf89", onDark: "#fdb022" },
-  danger: { text: "#b42318", fill: "#fef3f2", border: "#fecdca", onDark: colors.onDarkDanger },
+  danger: { text: "#b42318", fill: "#fef3f2", border: "#fecdca", onDark: "#fda29b" },
   info: { text: "#175cd3", fill: "#eff8ff", border: "#b2ddff", onDark: "#84caff" },
   accent: { text: colors.accent, fill: "#f0fdfa", border: "#99f6e4", onDark: "#5eead4" },
   neutral: { text: "#475467", fill: colors.tile, border: colors.chipBorder, onDark: colors.onDarkMuted }

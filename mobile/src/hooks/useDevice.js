@@ -1,8 +1,8 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 
 export const DeviceContext = createContext(null);
 
 // The native modules that the entry point handed in.
 export function useDevice() {
-  return useContext(DeviceContext);
+  return use(DeviceContext);
 }

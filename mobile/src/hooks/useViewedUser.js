@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import { useSelector } from "react-redux";
 import { selectMe, selectUsersById } from "../store/records/organizationSelectors";
 
@@ -6,7 +6,7 @@ import { selectMe, selectUsersById } from "../store/records/organizationSelector
 export const ViewedUserContext = createContext(null);
 
 export function useViewedUser() {
-  const agentId = useContext(ViewedUserContext);
+  const agentId = use(ViewedUserContext);
   const user = useSelector((state) => (agentId && selectUsersById(state)[agentId]) || selectMe(state));
   return { user, isReadOnly: agentId !== null };
 }

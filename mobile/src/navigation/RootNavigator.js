@@ -5,7 +5,6 @@ import OverlayHost from "../components/dialogs/OverlayHost";
 import { colors } from "../constants/theme";
 import { selectSessionStatus } from "../store/session/sessionSlice";
 import AppProviders from "./AppProviders";
-import { navigationRef } from "./navigationRef";
 import SignedInStack from "./SignedInStack";
 import SignedOutStack from "./SignedOutStack";
 
@@ -32,7 +31,7 @@ export default function RootNavigator() {
   return (
     <AppProviders>
       <StatusBar style={isSignedIn ? "dark" : "light"} />
-      <NavigationContainer key={status} ref={navigationRef} theme={NAVIGATION_THEME}>
+      <NavigationContainer key={status} theme={NAVIGATION_THEME}>
         <OverlayHost>{isSignedIn ? <SignedInStack /> : <SignedOutStack />}</OverlayHost>
       </NavigationContainer>
     </AppProviders>

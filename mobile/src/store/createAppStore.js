@@ -2,9 +2,9 @@ import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { createApiClient } from "../services/server/apiClient";
 import { openSignInStorage } from "../storage/signInStorage";
 import { createTurns } from "../utils/turns";
-import alerts from "./alerts/alertsSlice";
+import alertsSlice from "./alerts/alertsSlice";
 import watchAlerts from "./alerts/watchAlerts";
-import calendar from "./calendar/calendarSlice";
+import calendarSlice from "./calendar/calendarSlice";
 import watchCalendar from "./calendar/watchCalendar";
 import clockSlice, { correctClock } from "./clock/clockSlice";
 import watchClock from "./clock/watchClock";
@@ -14,7 +14,7 @@ import watchDocuments from "./phone/watchDocuments";
 import recordsSlice from "./records/recordsSlice";
 import answersSlice from "./server/answersSlice";
 import sessionSlice, { sessionEnded } from "./session/sessionSlice";
-import { endSession, whenStarted } from "./session/sessionThunks";
+import { endSession, resumeSession } from "./session/sessionThunks";
 import connectionSlice, { slowCallsChanged } from "./sync/connectionSlice";
 import { syncNow } from "./sync/syncThunks";
 import watchConnection from "./sync/watchConnection";
@@ -30,7 +30,8 @@ const slices = combineSlices(
   connectionSlice,
   clockSlice,
   phoneSettingsSlice,
-  { alerts, calendar }
+  alertsSlice,
+  calendarSlice
 );
 
 // Nothing of one user is left for the next.
@@ -64,7 +65,7 @@ export function createAppStore({ apiUrl, device }) {
   });
 
   services.watchers = WATCHERS.map((watch) => watch(store, services));
-  const ready = store.dispatch(whenStarted());
+  const ready = store.dispatch(resumeSession());
 
   async function stop() {
     for (const watcher of services.watchers) watcher.stop?.();

@@ -82,9 +82,9 @@ export async function pullToRefresh(root) {
   act(() => void list.props.refreshControl.props.onRefresh());
 }
 
-function checkPickable(date, { minimumDate = -Infinity, maximumDate = Infinity }) {
+function checkPickable(date, { maximumDate = Infinity }) {
   const dayOf = (time) => new Date(time).setHours(0, 0, 0, 0);
-  if (dayOf(date) < dayOf(minimumDate) || dayOf(date) > dayOf(maximumDate)) {
+  if (dayOf(date) > dayOf(maximumDate)) {
     throw new Error(`The picker does not offer ${date}.`);
   }
 }

@@ -9,7 +9,7 @@ export default function InboxRow({ message, isNew, onPress }) {
   const label = [isNew && "New", message.title, message.body, time].filter(Boolean).join(". ");
 
   return (
-    <Card accessibilityLabel={label} onPress={onPress} style={styles.row}>
+    <Card aria-label={label} onPress={onPress} style={styles.row}>
       <KindIcon kind={message.kind} />
       <View style={styles.wording}>
         <Text style={[textStyles.rowTitle, !isNew && styles.readTitle]}>{message.title}</Text>

@@ -5,18 +5,13 @@ function alongBar(percent) {
   return `${Math.min(100, Math.max(0, percent))}%`;
 }
 
-export default function ProgressBar({ percent, elapsedPercent, tone = "accent", isOnDark, label, style }) {
+// Hidden from screen readers, since the words beside a bar always give its figure.
+export default function ProgressBar({ percent, elapsedPercent, tone = "accent", isOnDark, style }) {
   const fill = isOnDark ? tones[tone].onDark : tones[tone].text;
   const hasTick = elapsedPercent > 0 && elapsedPercent < 100;
 
   return (
-    <View
-      accessible={Boolean(label)}
-      aria-hidden={!label}
-      aria-label={label}
-      role="progressbar"
-      style={[styles.track, isOnDark && styles.darkTrack, style]}
-    >
+    <View aria-hidden style={[styles.track, isOnDark && styles.darkTrack, style]}>
       <View style={[styles.fill, { width: alongBar(percent), backgroundColor: fill }]} />
       {hasTick && <View style={[styles.tick, isOnDark && styles.darkTick, { left: alongBar(elapsedPercent) }]} />}
     </View>

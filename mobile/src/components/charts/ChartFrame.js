@@ -27,7 +27,7 @@ export default function ChartFrame({ highest, labels, currency, mark, summary, c
   const topOf = (value) => PLOT_HEIGHT * (1 - value / highest);
 
   return (
-    <View accessible accessibilityRole="image" accessibilityLabel={summary} style={styles.chart}>
+    <View accessible aria-label={summary} role="img" style={styles.chart}>
       <View style={{ width: axisWidth }}>
         {ticks.map((tick) => (
           <ChartLabel key={tick} style={[styles.atRight, { top: topOf(tick) - LABEL_HEIGHT / 2 }]}>

@@ -6,7 +6,7 @@ import { dayText } from "../../utils/dateText";
 import DateTimeBox from "./parts/DateTimeBox";
 import { useField } from "./parts/useField";
 
-export default function DateField({ form, name, label, hint, minimumDay, maximumDay, onChange }) {
+export default function DateField({ form, name, label, maximumDay, onChange }) {
   const field = useField(form, name);
   const today = useSelector(selectToday);
 
@@ -18,10 +18,10 @@ export default function DateField({ form, name, label, hint, minimumDay, maximum
   return (
     <DateTimeBox
       error={field.error}
-      hint={hint}
+
       label={label}
       maximumDate={maximumDay ? dayjs(maximumDay).endOf("day").toDate() : undefined}
-      minimumDate={minimumDay ? dayjs(minimumDay).toDate() : undefined}
+
       mode="date"
       onPick={onPick}
       text={field.value && dayText(field.value, today)}

@@ -6,9 +6,9 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectQuickDueDays, suggestDueTime, withTimeOfDay } from "../../store/tasks/dueTimes";
 import { dayText, timeText } from "../../utils/dateText";
 import ChipRow from "../basics/ChipRow";
+import FieldRow from "./FieldRow";
 import DateTimeBox from "./parts/DateTimeBox";
 import FieldFrame from "./parts/FieldFrame";
-import FieldRow from "./FieldRow";
 import { useField } from "./parts/useField";
 
 const NO_DATE = { value: null, label: "No date" };
@@ -17,7 +17,7 @@ const NARROWEST_FOR_THREE = 360;
 
 // Holds an ISO time, or null. `children` is one more field for the row of the date and the time.
 // Another day keeps the hour, unless that hour was only suggested: "Tomorrow" tapped late at night means the morning.
-export default function DueField({ form, name, label, hint, allowsNoDate, startsAsSuggestion, children }) {
+export default function DueField({ form, name, label, allowsNoDate, startsAsSuggestion, children }) {
   const dispatch = useDispatch();
   const { value: dueAt, error, onChange } = useField(form, name);
   const [isHourChosen, setIsHourChosen] = useState(!startsAsSuggestion);
@@ -37,7 +37,7 @@ export default function DueField({ form, name, label, hint, allowsNoDate, starts
 
   return (
     <>
-      <FieldFrame error={error} hint={hint} label={label}>
+      <FieldFrame error={error} label={label}>
         <ChipRow
           onChange={(chosenDay) => onChange(chosenDay && dispatch(suggestDueTime(chosenDay, isHourChosen && dueAt)))}
           options={allowsNoDate ? [...quickDays, NO_DATE] : quickDays}

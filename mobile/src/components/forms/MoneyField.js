@@ -8,14 +8,14 @@ import { selectCurrency } from "../../store/records/organizationSelectors";
 import TextField from "./TextField";
 
 // Holds the text as typed; typedAmountField in the schema turns it into minor units.
-export default function MoneyField({ form, name, hint, ...fieldProps }) {
+export default function MoneyField({ form, name, ...fieldProps }) {
   const currency = useSelector(selectCurrency);
   const { amount, error } = parseMoney(useWatch({ control: form.control, name }) ?? "", currency);
 
   return (
     <TextField
       form={form}
-      hint={error ? hint : `Reads as ${moneyText(amount, currency)}`}
+      hint={error ? undefined : `Reads as ${moneyText(amount, currency)}`}
       inputMode="decimal"
       leading={<Text style={styles.symbol}>{CURRENCIES[currency].symbol}</Text>}
       name={name}

@@ -4,7 +4,7 @@ import { selectUsers, selectViewer } from "../../store/records/organizationSelec
 import PickerField from "./PickerField";
 
 // `among` is "overseen" or "everyone". Someone who has left is listed only on a record that is still theirs.
-export default function OwnerField({ form, name = "ownerId", label = "Owner", among = "overseen", ...pickerProps }) {
+export default function OwnerField({ form, name = "ownerId", among = "overseen", ...pickerProps }) {
   const viewer = useSelector(selectViewer);
   const users = useSelector(selectUsers);
   const firstOwnerId = form.formState.defaultValues[name];
@@ -13,5 +13,5 @@ export default function OwnerField({ form, name = "ownerId", label = "Owner", am
   const others = users.filter((user) => user.id !== viewer.id && (canBeChosen(user) || user.id === firstOwnerId));
   const options = [{ value: viewer.id, label: "Me" }, ...others.map((user) => ({ value: user.id, label: user.name }))];
 
-  return <PickerField form={form} label={label} name={name} options={options} {...pickerProps} />;
+  return <PickerField form={form} label="Owner" name={name} options={options} {...pickerProps} />;
 }

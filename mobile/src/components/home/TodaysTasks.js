@@ -2,6 +2,8 @@ import { numberText } from "@fieldpace/rules/money";
 import { compareNames } from "@fieldpace/rules/order";
 import { groupRows } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+import { selectToday } from "../../store/clock/clockSlice";
 import SectionTitle from "../basics/SectionTitle";
 import EmptySection from "../goals/EmptySection";
 import MenuRow from "../rows/MenuRow";
@@ -22,12 +24,13 @@ function tallyLines(tallies) {
 // The lists come from useTodaysTasks.
 export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
   const navigation = useNavigation();
+  const today = useSelector(selectToday);
   const open = planned.items.filter((task) => task.status === "open");
   const done = planned.items.filter((task) => task.status === "done");
   const plan = [...open, ...done];
 
   const rowsOf = (tasks) =>
-    tasks.map((task) => <TaskRow key={task.id} isReadOnly={isReadOnly} showsDay={false} task={task} />);
+    tasks.map((task) => <TaskRow key={task.id} isReadOnly={isReadOnly} task={task} underDay={today} />);
 
   function restOf(list, hiddenCount, title) {
     if (hiddenCount <= 0) return null;

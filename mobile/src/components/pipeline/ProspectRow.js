@@ -6,20 +6,19 @@ import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { colors, spacing, surfaces } from "../../constants/theme";
 import { selectStanding } from "../../store/pipeline/prospectSelectors";
-import { selectStagesById, selectUsersById } from "../../store/records/organizationSelectors";
+import { selectUsersById } from "../../store/records/organizationSelectors";
+import { dotted } from "../../utils/dotted";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
 import { useCall } from "../calls/useCall";
 import AmountLine from "./AmountLine";
-import { dotted } from "../../utils/dotted";
 import StandingBadge from "./StandingBadge";
 
-function ProspectRow({ prospect, isReadOnly, showsOwner, showsStage }) {
+function ProspectRow({ prospect, isReadOnly, showsOwner }) {
   const navigation = useNavigation();
   const call = useCall();
   const standing = useSelector((state) => selectStanding(state, prospect), shallowEqual);
   const ownerName = useSelector((state) => showsOwner && selectUsersById(state)[prospect.ownerId]?.name);
-  const stageName = useSelector((state) => showsStage && selectStagesById(state)[prospect.stageId]?.name);
   const { id, prospectName, company, productType, expectedValue, phone } = prospect;
   const canCall = !isReadOnly && callLink(phone) !== null;
 
@@ -28,7 +27,7 @@ function ProspectRow({ prospect, isReadOnly, showsOwner, showsStage }) {
       <Touchable onPress={() => navigation.navigate("ProspectDetail", { id, isReadOnly })} style={styles.body}>
         <AmountLine
           amount={expectedValue || null}
-          detail={dotted(ownerName, stageName, company, productType)}
+          detail={dotted(ownerName, company, productType)}
           title={prospectName}
         >
           <StandingBadge standing={standing} style={styles.badge} />

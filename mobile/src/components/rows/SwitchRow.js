@@ -6,20 +6,20 @@ import RowText from "./RowText";
 const TRACK_COLORS = { false: colors.inputBorder, true: colors.accent };
 
 // The whole row is the switch, for a thumb and for a screen reader.
-export default function SwitchRow({ label, detail, value, onChange, disabled }) {
+export default function SwitchRow({ label, detail, value, onChange }) {
   return (
     <Touchable
       accessibilityHint={detail}
       aria-checked={value}
       aria-label={label}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       role="switch"
       style={surfaces.row}
     >
       <RowText detail={detail} title={label} />
       <View aria-hidden style={{ pointerEvents: "none" }}>
-        <Switch disabled={disabled} thumbColor={colors.card} trackColor={TRACK_COLORS} value={value} />
+        <Switch thumbColor={colors.card} trackColor={TRACK_COLORS} value={value} />
       </View>
     </Touchable>
   );

@@ -15,8 +15,8 @@ function dueText(task, today, headingDay) {
 }
 
 // The line under a task's title, such as "10:00 · 60 min · Meeting". The day is left out when it is `underDay`, the
-// day of the heading above the row. `showsDay: false` does the same under a heading for today.
-export function useTaskSummary(task, { showsDay = true, underDay, showsOwner, showsProspect = true }) {
+// day of the heading above the row.
+export function useTaskSummary(task, { underDay, showsOwner, showsProspect = true }) {
   const today = useSelector(selectToday);
   const ownerName = useSelector((state) => selectUsersById(state)[task.ownerId]?.name);
   const typeName = useSelector((state) => selectActivityTypesById(state)[task.activityTypeId]?.name);
@@ -25,7 +25,7 @@ export function useTaskSummary(task, { showsDay = true, underDay, showsOwner, sh
 
   return dotted(
     showsOwner && ownerName,
-    task.dueAt && dueText(task, today, showsDay ? underDay : today),
+    task.dueAt && dueText(task, today, underDay),
     hasChosenDuration && durationText(task.durationMin),
     typeName,
     showsProspect && prospectName

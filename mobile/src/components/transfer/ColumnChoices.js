@@ -8,7 +8,7 @@ import ChoiceRow from "./ChoiceRow";
 const RARE_FIELDS = ["firstName", "middleName", "lastName", "currency", "status"];
 const NO_COLUMN = { value: null, label: "None" };
 
-function FieldRow({ field, positions, columns, onChange }) {
+function ColumnRow({ field, positions, columns, onChange }) {
   const options = columns
     .map(({ heading, example }, position) => ({ value: position, label: heading, detail: example }))
     .filter((option) => option.detail !== "");
@@ -56,7 +56,7 @@ export default function ColumnChoices({ columns, mapping, onChange }) {
       <SectionTitle note="In the file" title="Columns" />
       <RowGroup>
         {fields.map((field) => (
-          <FieldRow
+          <ColumnRow
             key={field}
             columns={columns}
             field={field}

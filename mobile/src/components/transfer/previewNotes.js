@@ -4,7 +4,7 @@ import { countText } from "../../utils/countText";
 const MOST_NAMED = 3;
 
 // “Fax”, “Birthday”, “City” and 4 more
-function namesText(names) {
+function quotedList(names) {
   const named = names.slice(0, MOST_NAMED).map((name) => `“${name}”`);
   return named.join(", ") + (names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : "");
 }
@@ -13,7 +13,7 @@ function unmatchedNote(matches, noun, defaultName) {
   const unmatched = matches.filter((match) => !match.isMatched);
   if (unmatched.length === 0) return null;
 
-  const labels = namesText(unmatched.map((match) => match.label));
+  const labels = quotedList(unmatched.map((match) => match.label));
   const rows = countText(sumOf(unmatched, "rows"), "row goes", "rows go");
   return { tone: "warning", message: `No ${noun} matches ${labels}, so ${rows} to ${defaultName}.` };
 }
@@ -28,7 +28,7 @@ function unusedColumnsNote({ columns, mapping }) {
   const used = Object.values(mapping).flat();
   const unused = columns.filter((column, position) => column.example !== "" && !used.includes(position));
   if (unused.length === 0) return null;
-  return { tone: "neutral", message: `Not imported: ${namesText(unused.map((column) => column.heading))}.` };
+  return { tone: "neutral", message: `Not imported: ${quotedList(unused.map((column) => column.heading))}.` };
 }
 
 function sheetNote({ sheets, sheet }) {

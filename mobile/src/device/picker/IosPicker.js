@@ -6,17 +6,11 @@ import PickerPanel from "./PickerPanel";
 // The month view cannot be drawn narrower than this. The wheels can.
 const CALENDAR_WIDTH = 320;
 
-// The native picker shows a value that is out of range as the nearest limit, and does not report having done so.
-function nearestAllowed(date, minimumDate, maximumDate) {
-  if (minimumDate && date < minimumDate) return minimumDate;
-  if (maximumDate && date > maximumDate) return maximumDate;
-  return date;
-}
-
 // Drawn in place, not in a sheet, so that it also works in a dialog. The form around it stays in reach, so
 // `onChoose` hears of every turn of the wheels, in case the user goes on without tapping Done.
-export default function IosPicker({ mode, value, minimumDate, maximumDate, onChoose, onPick, onDismiss }) {
-  const [choice, setChoice] = useState(() => nearestAllowed(value, minimumDate, maximumDate));
+export default function IosPicker({ mode, value, maximumDate, onChoose, onPick, onDismiss }) {
+  // The native picker shows a later value as the limit, and does not report having done so.
+  const [choice, setChoice] = useState(maximumDate && value > maximumDate ? maximumDate : value);
   const [width, setWidth] = useState(CALENDAR_WIDTH);
 
   function onValueChange(_event, date) {
@@ -34,7 +28,7 @@ export default function IosPicker({ mode, value, minimumDate, maximumDate, onCho
         mode={mode}
         display={mode === "date" && width >= CALENDAR_WIDTH ? "inline" : "spinner"}
         value={choice}
-        minimumDate={minimumDate}
+
         maximumDate={maximumDate}
         accentColor={colors.accent}
         themeVariant="light"

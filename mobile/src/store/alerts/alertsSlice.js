@@ -8,9 +8,12 @@ const alertsSlice = createSlice({
     notificationAccessRead(state, { payload }) {
       state.access = payload;
     }
+  },
+  selectors: {
+    selectNotificationAccess: (alerts) => alerts.access
   }
 });
 
 export const { notificationAccessRead } = alertsSlice.actions;
-export const selectNotificationAccess = (state) => state.alerts.access;
-export default alertsSlice.reducer;
+export const { selectNotificationAccess } = alertsSlice.selectors;
+export default alertsSlice;

@@ -19,4 +19,4 @@ const calendarSlice = createSlice({
 });
 
 export const { calendarsRead, calendarSyncEnded, calendarRetryAsked } = calendarSlice.actions;
-export default calendarSlice.reducer;
+export default calendarSlice;

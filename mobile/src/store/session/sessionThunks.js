@@ -21,20 +21,13 @@ function openSession({ tokens, account }) {
   };
 }
 
-function resumeSession() {
+// Resolves once the stored sign-in, cache and queue are in the store. It asks nothing of the network.
+export function resumeSession() {
   return async (dispatch, getState, { signInStorage }) => {
     // Android cannot decrypt the secure store once its key is lost. Signing in again finds the queue as it was.
     const signIn = await signInStorage.load().catch(() => null);
     const startSignedOut = () => dispatch(sessionEnded(null));
     await (signIn ? dispatch(openSession(signIn)).catch(startSignedOut) : startSignedOut());
-  };
-}
-
-// Resolves once the stored sign-in, cache and queue are in the store. It asks nothing of the network.
-export function whenStarted() {
-  return (dispatch, getState, services) => {
-    services.starting ??= dispatch(resumeSession());
-    return services.starting;
   };
 }
 

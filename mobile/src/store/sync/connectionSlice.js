@@ -21,7 +21,8 @@ const connectionSlice = createSlice({
   }
 });
 
-export const { wentOffline, cameOnline, slowCallsChanged } = connectionSlice.actions;
+const { wentOffline } = connectionSlice.actions;
+export const { cameOnline, slowCallsChanged } = connectionSlice.actions;
 export const { selectIsOffline, selectIsSlow } = connectionSlice.selectors;
 export default connectionSlice;
 

@@ -5,12 +5,12 @@ import { Keyboard } from "react-native";
 import FieldRow, { OpenPickerContext } from "../FieldRow";
 import PickerBox from "./PickerBox";
 
-function BoxInRow({ mode, value, minimumDate, maximumDate, onPick, ...boxProps }) {
+function BoxInRow({ mode, value, maximumDate, onPick, ...boxProps }) {
   const openPicker = use(OpenPickerContext);
 
   function onPress() {
     Keyboard.dismiss();
-    openPicker({ label: boxProps.label, settings: { mode, value, minimumDate, maximumDate }, onPick });
+    openPicker({ label: boxProps.label, settings: { mode, value, maximumDate }, onPick });
   }
 
   return <PickerBox icon={mode === "date" ? Calendar : Clock} onPress={onPress} {...boxProps} />;
