@@ -95,6 +95,17 @@ test("an event deleted outside the app stays deleted until the task's next edit"
   expect(eventsIn(account)).toEqual([AT_TEN]);
 });
 
+test("an event deleted outside the app stays deleted after a new sign-in", async () => {
+  const { account, phone, agent } = await agentWithMeeting();
+  account.events = [];
+
+  await phone.dispatch(signOut());
+  await phone.dispatch(signIn({ email: agent.email, password: agent.password }));
+  await phone.synced();
+
+  expect(eventsIn(account)).toEqual([]);
+});
+
 test("the place, alert and note that the user gave an event survive an edit of the task", async () => {
   const { account, phone, task } = await agentWithMeeting();
   const [event] = account.events;

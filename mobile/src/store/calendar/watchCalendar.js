@@ -91,15 +91,14 @@ export default function watchCalendar(store, { device, api }) {
     if (calendars.length > 0) await removeAllEvents({ device, ownerId, calendars, linkStorage: ownLinks() });
   }
 
-  // Someone who signs out still has their meetings. Someone who has left the firm keeps none of them.
+  // Someone who signs out keeps their meetings, and the links that remember which events they deleted by hand.
+  // Someone who has left the firm keeps neither.
   async function clear(reason) {
     await follower.pause();
-    const links = ownLinks();
     try {
-      if (reason === "deactivated") await removeOwnEvents();
+      if (reason === "deactivated") await removeOwnEvents().finally(ownLinks().clear);
     } finally {
       linkStorage = null;
-      await links.clear();
     }
   }
 
