@@ -59,6 +59,15 @@ test("Undo reopens the planned call", async () => {
   expect(await tasksAfter(phone)).toMatchObject([{ status: "open", outcome: null }]);
 });
 
+test("Undo takes back a booking that was tapped by mistake, and its question", async () => {
+  const phone = await callHarborDental();
+  await answer(phone, "Booked a meeting");
+  await phone.tap("Undo");
+
+  await phone.stopSeeing("When is the meeting?");
+  expect(await tasksAfter(phone)).toEqual([]);
+});
+
 test("the question is still asked when the system ended the app during the call", async () => {
   const phone = await callHarborDental();
   await phone.restart();

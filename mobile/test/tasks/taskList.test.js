@@ -1,4 +1,7 @@
+import { unreachable } from "../fakes/network";
 import { create, newFirm } from "../support/newFirm";
+import { openApp } from "../support/phones";
+import { testDevice } from "../support/testDevice";
 import { agentWithTask, at, choose, openTasksTab, textsAmong } from "./taskHelpers";
 
 async function agentWithAWeekOfTasks() {
@@ -77,4 +80,16 @@ test("offline, a list that was never loaded says that it needs a connection", as
   await phone.tap("Everyone");
 
   expect(await phone.see("This needs a connection")).toBeTruthy();
+});
+
+test("a phone that lost its signal before the first load does not say that there are no tasks", async () => {
+  const device = testDevice();
+  device.network.intercept((request, send) =>
+    request.url === "/sync" ? Promise.reject(unreachable(request)) : send()
+  );
+  const phone = await openApp((await newFirm()).agent, device);
+  await phone.tap("Tasks");
+  await phone.see("Mine");
+
+  expect(textsAmong(phone, ["No open tasks", "This needs a connection"])).toEqual(["This needs a connection"]);
 });

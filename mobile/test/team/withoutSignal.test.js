@@ -59,7 +59,7 @@ test("a sale that is waiting to be sent does not pass for the total of a list th
   await phone.tap("Save sale");
   await phone.see("$400");
 
-  expect(phone.sees(/^Only your own changes are shown/)).toBe(true);
+  expect(phone.sees(/^This list is incomplete/)).toBe(true);
   expect(phone.sees("$400.00")).toBe(false);
 });
 

@@ -18,7 +18,7 @@ const FOLLOW_THE_TOP = { disabled: true };
 // the end. So it keeps none, and reuses only a row that leaves the screen as another comes in.
 const SPARE_ROWS = 0;
 
-const ONLY_EDITS = "Only your own changes are shown. The rest could not be loaded.";
+const INCOMPLETE = "This list is incomplete. The rest could not be loaded.";
 
 const idOf = (item) => item.id;
 
@@ -39,7 +39,7 @@ export default function ListPage({ list, data = list.items, header, empty, ...fl
   const paddingBottom = usePageEndPadding();
   const refresh = useRefresh(list?.refresh);
   const isSavedCopy = Boolean(list?.error && list.fetchedAt);
-  const hasOnlyEdits = Boolean(list?.error && !list.fetchedAt) && data.length > 0;
+  const isIncomplete = Boolean(list?.error && !list.fetchedAt) && data.length > 0;
   const canLoadMore = Boolean(list?.hasMore && !list.error);
 
   return (
@@ -49,10 +49,10 @@ export default function ListPage({ list, data = list.items, header, empty, ...fl
       ListEmptyComponent={<NoRows empty={empty} list={list} />}
       ListFooterComponent={canLoadMore ? <LoadingState /> : null}
       ListHeaderComponent={
-        <View style={[styles.header, (isSavedCopy || hasOnlyEdits || header) && styles.filledHeader]}>
+        <View style={[styles.header, (isSavedCopy || isIncomplete || header) && styles.filledHeader]}>
           {isSavedCopy && <SavedCopyNote source={list} />}
-          {hasOnlyEdits && (
-            <Notice actionLabel="Try again" message={ONLY_EDITS} onAction={list.refresh} tone="neutral" />
+          {isIncomplete && (
+            <Notice actionLabel="Try again" message={INCOMPLETE} onAction={list.refresh} tone="neutral" />
           )}
           {header}
         </View>

@@ -25,13 +25,22 @@ export default function CallOutcomePrompt() {
     const logged = await dispatch(logCall(outcome));
     if (!logged) return;
 
+    function onUndo() {
+      setProspectToBook(null);
+      dispatch(undoLoggedCall(logged));
+    }
+
     haptics.tick();
-    if (outcome === "booked") return setProspectToBook(call.prospect);
-    showToast("Call logged", {
-      actionLabel: "Follow up",
-      onAction: () => setProspectToFollow(call.prospect),
-      onUndo: () => dispatch(undoLoggedCall(logged))
-    });
+    if (outcome === "booked") {
+      setProspectToBook(call.prospect);
+      showToast("Call logged", { onUndo });
+    } else {
+      showToast("Call logged", {
+        actionLabel: "Follow up",
+        onAction: () => setProspectToFollow(call.prospect),
+        onUndo
+      });
+    }
   }
 
   // A touch outside may be no more than the phone leaving the ear.
