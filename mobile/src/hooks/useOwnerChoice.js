@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectOverseenUsers } from "../store/records/organizationSelectors";
 import { selectHasLoaded, selectOwnRecords } from "../store/records/recordSelectors";
+import { personOption } from "../utils/options";
 import { useViewedUser } from "./useViewedUser";
 
 const WHOLE_TEAM = "team";
@@ -10,7 +11,7 @@ function optionsFor(me, overseen) {
   return [
     { value: me.id, label: "Mine" },
     { value: WHOLE_TEAM, label: me.role === "admin" ? "Everyone" : "Team" },
-    ...overseen.map(({ id, name, active }) => ({ value: id, label: name, detail: active ? undefined : "Deactivated" }))
+    ...overseen.map(personOption)
   ];
 }
 

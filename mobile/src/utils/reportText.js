@@ -3,6 +3,7 @@ import { unitOf } from "@fieldpace/rules/periods";
 import { sumOf } from "@fieldpace/rules/rows";
 import { countText } from "./countText";
 import { dayRangeText, monthText, shortDayText } from "./dateText";
+import { dotted } from "./dotted";
 
 // The wording that the screens and the PDFs share.
 
@@ -61,8 +62,12 @@ export function goalsMetText(goals) {
 
 // "131 dials · 24 conversations · 5 bookings · 4 meetings held"
 export function callCountsText({ dials, conversations, bookings, meetings }) {
-  const counts = [countText(dials, "dial"), countText(conversations, "conversation"), countText(bookings, "booking")];
-  return `${counts.join(" · ")} · ${countText(meetings, "meeting")} held`;
+  return dotted(
+    countText(dials, "dial"),
+    countText(conversations, "conversation"),
+    countText(bookings, "booking"),
+    `${countText(meetings, "meeting")} held`
+  );
 }
 
 export function productTypeText(productType) {

@@ -3,16 +3,16 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
+import { useAction } from "../../hooks/useAction";
 import { issueResetCode, saveMembership } from "../../store/accounts/adminThunks";
 import Button from "../basics/Button";
 import { showToast } from "../feedback/toasts";
-import { useServerAction } from "../settings/useServerAction";
 import CodeDialog from "./CodeDialog";
 import { resetMessage } from "./codeMessages";
 import ConfirmChangeDialog from "./ConfirmChangeDialog";
 
 function ResetCodeButton({ user }) {
-  const { run, isBusy } = useServerAction();
+  const { run, isBusy } = useAction();
   const [reset, setReset] = useState(null);
 
   return (
@@ -57,7 +57,7 @@ function DeactivateButton({ user }) {
 }
 
 function ReactivateButton({ user }) {
-  const { run, isBusy } = useServerAction();
+  const { run, isBusy } = useAction();
 
   function onReactivate() {
     run(saveMembership(user.id, { active: true }), () => showToast(`${user.name} can sign in again`));

@@ -1,9 +1,9 @@
+import { useAction } from "../../hooks/useAction";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
-import { useServerAction } from "../settings/useServerAction";
 
 // Asks before a change that takes something away, and stays open until the server has made it. `change` is its thunk.
 export default function ConfirmChangeDialog({ change, onClose, ...dialogProps }) {
-  const { run, isBusy } = useServerAction();
+  const { run, isBusy } = useAction();
   return (
     <ConfirmDialog
       isBusy={isBusy}

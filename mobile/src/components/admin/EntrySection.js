@@ -1,11 +1,11 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useState } from "react";
+import { useAction } from "../../hooks/useAction";
 import IconButton from "../basics/IconButton";
 import SectionTitle from "../basics/SectionTitle";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
-import { useServerAction } from "../settings/useServerAction";
 
 function MoveButtons({ entry, above, below, onMove }) {
   return (
@@ -29,7 +29,7 @@ function MoveButtons({ entry, above, below, onMove }) {
 // A titled group of stages or activity types. Given `save(id, changes)`, which makes a thunk, it can be reordered.
 export default function EntrySection({ title, entries, detailOf, onOpen, save }) {
   const [wantsToReorder, setWantsToReorder] = useState(false);
-  const { run } = useServerAction();
+  const { run } = useAction();
   if (entries.length === 0) return null;
 
   const canReorder = Boolean(save) && entries.length > 1;

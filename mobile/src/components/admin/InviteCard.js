@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
 import { selectOrganization, selectTeams, selectUsersById } from "../../store/records/organizationSelectors";
+import { dotted } from "../../utils/dotted";
 import Badge from "../basics/Badge";
 import Button from "../basics/Button";
 import Card from "../basics/Card";
@@ -25,12 +26,12 @@ export default function InviteCard({ invite, onRevoke }) {
   const joinerName = useSelector(selectUsersById)[invite.usedBy]?.name ?? "a new colleague";
   const { code, status } = invite;
 
-  const details = [
+  const details = dotted(
     ROLE_TEXTS[invite.role].label,
     invite.teamId && teamNameText(invite.teamId, teams),
     status === "open" && `expires ${expiryText(invite)}`,
     status === "used" && `used by ${joinerName}`
-  ];
+  );
 
   return (
     <Card>
@@ -39,7 +40,7 @@ export default function InviteCard({ invite, onRevoke }) {
           <Text style={[textStyles.cardTitle, styles.code]}>{code}</Text>
           <Badge {...BADGES[status]} />
         </View>
-        <Text style={textStyles.meta}>{details.filter(Boolean).join(" · ")}</Text>
+        <Text style={textStyles.meta}>{details}</Text>
       </View>
       {status === "open" && (
         <Columns>

@@ -1,9 +1,10 @@
+import { namedOption } from "../../utils/options";
 import SelectField from "../forms/SelectField";
 
 const NO_TEAM = { value: null, label: "No team" };
 
 export default function TeamField({ form, teams, isRequired, hint }) {
-  const options = teams.map((team) => ({ value: team.id, label: team.name }));
+  const options = teams.map(namedOption);
   return (
     <SelectField
       form={form}

@@ -1,7 +1,7 @@
 import { localDayOf } from "@fieldpace/rules/days";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectQuickDueDays, suggestDueTime, withTimeOfDay } from "../../store/tasks/dueTimes";
 import { dayText, timeText } from "../../utils/dateText";
@@ -13,7 +13,6 @@ import { useField } from "./parts/useField";
 
 const NO_DATE = { value: null, label: "No date" };
 const COLUMN_WIDTHS = [124, 90, 98];
-const NARROWEST_FOR_THREE = 360;
 
 // Holds an ISO time, or null. `children` is one more field for the row of the date and the time.
 // Another day keeps the hour, unless that hour was only suggested: "Tomorrow" tapped late at night means the morning.
@@ -23,8 +22,7 @@ export default function DueField({ form, name, label, allowsNoDate, startsAsSugg
   const [isHourChosen, setIsHourChosen] = useState(!startsAsSuggestion);
   const today = useSelector(selectToday);
   const quickDays = useSelector(selectQuickDueDays);
-  const { width, fontScale } = useWindowDimensions();
-  const fitsThree = width / fontScale >= NARROWEST_FOR_THREE;
+  const fitsThree = !useIsNarrow();
   const day = dueAt ? localDayOf(dueAt) : null;
 
   // Read when the picker answers: on iOS a chip can be tapped while it is open.

@@ -5,6 +5,7 @@ import { colors, textStyles, tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
 import { dayRangeText } from "../../utils/dateText";
+import { dotted } from "../../utils/dotted";
 import Badge from "../basics/Badge";
 import Card from "../basics/Card";
 import ProgressBar from "../basics/ProgressBar";
@@ -14,16 +15,16 @@ import { useGoalProgress } from "./useGoalProgress";
 function Details({ goal, showsOwner }) {
   const today = useSelector(selectToday);
   const usersById = useSelector(selectUsersById);
-  const details = [
+  const details = dotted(
     dayRangeText(goal.startDate, goal.endDate, today),
     goal.repeat && goal.endDate >= today && `repeats ${REPEAT_LABELS[goal.repeat].toLowerCase()}`,
     !showsOwner && goal.createdBy !== goal.ownerId && `set by ${usersById[goal.createdBy]?.name ?? "a manager"}`
-  ];
+  );
 
   return (
     <Text style={textStyles.meta}>
       {showsOwner && <Text style={styles.owner}>{usersById[goal.ownerId]?.name} · </Text>}
-      {details.filter(Boolean).join(" · ")}
+      {details}
     </Text>
   );
 }

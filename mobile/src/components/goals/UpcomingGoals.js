@@ -7,6 +7,7 @@ import { useRecordList } from "../../hooks/useRecordList";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
 import { dayRangeText } from "../../utils/dateText";
+import { dotted } from "../../utils/dotted";
 import Button from "../basics/Button";
 import SectionTitle from "../basics/SectionTitle";
 import MenuRow from "../rows/MenuRow";
@@ -24,11 +25,12 @@ export default function UpcomingGoals({ whose, isReadOnly }) {
   const upcoming = useRecordList("goals", { ...whose, ...goalFilters(today).upcoming, limit: PAGE_ROWS });
   if (upcoming.items.length === 0) return null;
 
-  const detailsOf = (goal) => [
-    whose.scope && usersById[goal.ownerId]?.name,
-    dayRangeText(goal.startDate, goal.endDate, today),
-    `target ${goalValueText(goal, goal.target, currency)}`
-  ];
+  const detailsOf = (goal) =>
+    dotted(
+      whose.scope && usersById[goal.ownerId]?.name,
+      dayRangeText(goal.startDate, goal.endDate, today),
+      `target ${goalValueText(goal, goal.target, currency)}`
+    );
 
   return (
     <View style={styles.section}>
@@ -37,7 +39,7 @@ export default function UpcomingGoals({ whose, isReadOnly }) {
         {[...upcoming.items].sort(byUrgency).map((goal) => (
           <MenuRow
             key={goal.id}
-            detail={detailsOf(goal).filter(Boolean).join(" · ")}
+            detail={detailsOf(goal)}
             onPress={() => navigation.navigate("GoalDetail", { id: goal.id, isReadOnly })}
             title={goal.title}
           />

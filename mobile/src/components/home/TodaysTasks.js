@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
 import SectionTitle from "../basics/SectionTitle";
-import EmptySection from "../goals/EmptySection";
+import EmptySection from "../feedback/EmptySection";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 import TallyRow from "../tasks/TallyRow";

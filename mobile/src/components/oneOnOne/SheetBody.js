@@ -1,10 +1,8 @@
 import { daysBetween } from "@fieldpace/rules/days";
 import { splitCommitments } from "@fieldpace/rules/reports/commitments";
 import { useState } from "react";
-import { Text } from "react-native";
 import { useSelector } from "react-redux";
-import { textStyles } from "../../constants/theme";
-import { useSharing } from "../../hooks/useSharing";
+import { useAction } from "../../hooks/useAction";
 import { selectSheetWithEdits } from "../../store/reports/oneOnOneSelectors";
 import { shareOneOnOnePdf } from "../../store/reports/pdfThunks";
 import { countText } from "../../utils/countText";
@@ -12,6 +10,7 @@ import { keptText } from "../../utils/reportText";
 import Button from "../basics/Button";
 import Card from "../basics/Card";
 import SectionTitle from "../basics/SectionTitle";
+import EmptySection from "../feedback/EmptySection";
 import HeaderAction from "../layout/HeaderAction";
 import GoalResults from "../reports/GoalResults";
 import CommitmentDialog from "./CommitmentDialog";
@@ -26,17 +25,9 @@ function splitGoals(goals) {
   return { leading: goals.filter(isShort), longer: goals.filter((goal) => !isShort(goal)) };
 }
 
-function Nothing({ children }) {
-  return (
-    <Card>
-      <Text style={textStyles.secondary}>{children}</Text>
-    </Card>
-  );
-}
-
 export default function SheetBody({ agent, answer: { data, revision, fetchedAt } }) {
   const sheet = useSelector((state) => selectSheetWithEdits(state, data, revision));
-  const { isSharing, share } = useSharing();
+  const { run, isBusy } = useAction();
   const [isAdding, setIsAdding] = useState(false);
   const { reviewed, ahead } = splitCommitments(sheet.commitments, sheet.to);
   const goals = splitGoals(sheet.goals);
@@ -44,18 +35,18 @@ export default function SheetBody({ agent, answer: { data, revision, fetchedAt }
 
   return (
     <>
-      <HeaderAction isBusy={isSharing} label="PDF" onPress={() => share(shareOneOnOnePdf({ sheet, fetchedAt }))} />
+      <HeaderAction isBusy={isBusy} label="PDF" onPress={() => run(shareOneOnOnePdf({ sheet, fetchedAt }))} />
 
       <SectionTitle note={reviewed.length > 0 && keptText(reviewed)} title="Agreed last time" />
       <CommitmentList commitments={reviewed} today={sheet.today} />
-      {reviewed.length === 0 && <Nothing>No commitment was due last week</Nothing>}
+      {reviewed.length === 0 && <EmptySection message="No commitment was due last week" />}
 
       <SectionTitle title="Against goals" />
       <WeekResults goals={goals.leading} sheet={sheet} />
 
       <SectionTitle note={quietCount > 0 && countText(quietCount, "prospect")} title="Gone quiet" />
       <QuietProspects prospects={sheet.quietProspects.items} />
-      {quietCount === 0 && <Nothing>No prospect has gone quiet</Nothing>}
+      {quietCount === 0 && <EmptySection message="No prospect has gone quiet" />}
 
       {goals.longer.length > 0 && (
         <>

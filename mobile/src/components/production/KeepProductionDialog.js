@@ -1,23 +1,23 @@
 import { moneyText } from "@fieldpace/rules/money";
 import { useDispatch, useSelector } from "react-redux";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { removeWin } from "../../store/pipeline/saleThunks";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import Button from "../basics/Button";
 import Dialog from "../dialogs/Dialog";
 import { salesTotal } from "./salesTotal";
-import { useSaleRemoval } from "./useSaleRemoval";
 
 // Of sales that could not be read, only the win can be deleted, since its id follows from the prospect's.
 export default function KeepProductionDialog({ prospect, sales: { items, hasUnread }, onClose }) {
   const dispatch = useDispatch();
   const currency = useSelector(selectCurrency);
-  const removeSales = useSaleRemoval();
+  const deleteWithUndo = useDeleteWithUndo("production");
   const amount = hasUnread ? "production" : moneyText(salesTotal(items).total, currency);
 
   function onRemove() {
     onClose();
     if (hasUnread) dispatch(removeWin(prospect));
-    else removeSales(items);
+    else deleteWithUndo(items, items.length === 1 ? "Sale deleted" : `${items.length} sales deleted`);
   }
 
   return (

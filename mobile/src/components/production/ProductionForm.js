@@ -3,6 +3,7 @@ import { isWinProduction } from "@fieldpace/rules/pipeline/win";
 import { PRODUCTION_DEFAULTS, productionForm } from "@fieldpace/rules/validation/pipeline";
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useEditor } from "../../hooks/useEditor";
 import { useRecord } from "../../hooks/useRecord";
 import { selectToday } from "../../store/clock/clockSlice";
@@ -14,13 +15,12 @@ import { showToast } from "../feedback/toasts";
 import OwnerField from "../forms/OwnerField";
 import FormPage from "../layout/FormPage";
 import ProspectPickerRow from "../pipeline/ProspectPickerRow";
-import RecordActions from "../pipeline/RecordActions";
 import { useProspectSales } from "../prospect/useProspectRecords";
+import RecordActions from "../records/RecordActions";
 import RowGroup from "../rows/RowGroup";
 import ValueRow from "../rows/ValueRow";
 import { expectedSale } from "./expectedSale";
 import SaleFields from "./SaleFields";
-import { useSaleRemoval } from "./useSaleRemoval";
 
 // True when the prospect is won and is known to have no sale. Its first sale is then its win, however it is entered.
 function useAwaitsWin(prospect) {
@@ -36,7 +36,7 @@ export default function ProductionForm({ sale, defaults }) {
   const defaultOwnerId = useSelector((state) => selectOwnerOfNewRecord(state, defaults?.ownerId));
   const currency = useSelector(selectCurrency);
   const today = useSelector(selectToday);
-  const removeSales = useSaleRemoval();
+  const deleteWithUndo = useDeleteWithUndo("production");
 
   const blank = {
     ...PRODUCTION_DEFAULTS,
@@ -79,7 +79,7 @@ export default function ProductionForm({ sale, defaults }) {
   function onDelete() {
     // Nothing is left to ask about discarding.
     form.reset(form.getValues());
-    return removeSales([sale]);
+    return deleteWithUndo([sale], "Sale deleted");
   }
 
   return (
@@ -90,7 +90,7 @@ export default function ProductionForm({ sale, defaults }) {
         {isLinkFixed && prospect && <ValueRow label="Prospect" value={prospect.prospectName} />}
         {!isLinkFixed && <ProspectPickerRow form={form} onChoose={fillBlanksFrom} ownerId={ownerId} />}
       </RowGroup>
-      {sale && <RecordActions collection="production" id={sale.id} noun="sale" onDelete={onDelete} />}
+      {sale && <RecordActions collection="production" id={sale.id} onDelete={onDelete} />}
     </FormPage>
   );
 }

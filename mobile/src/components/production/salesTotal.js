@@ -1,3 +1,5 @@
+import { sumOf } from "@fieldpace/rules/rows";
+
 export function salesTotal(sales) {
-  return { total: sales.reduce((sum, sale) => sum + sale.amount, 0), count: sales.length };
+  return { total: sumOf(sales, "amount"), count: sales.length };
 }

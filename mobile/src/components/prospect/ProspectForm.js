@@ -7,6 +7,7 @@ import { useEditor } from "../../hooks/useEditor";
 import { addRecord, editRecord } from "../../store/edits/editThunks";
 import { selectCurrency, selectStages } from "../../store/records/organizationSelectors";
 import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
+import { offeredOptions } from "../../utils/options";
 import { showToast } from "../feedback/toasts";
 import ChipsField from "../forms/ChipsField";
 import MoneyField from "../forms/MoneyField";
@@ -14,7 +15,6 @@ import OwnerField from "../forms/OwnerField";
 import TextField from "../forms/TextField";
 import FormPage from "../layout/FormPage";
 import ProductTypeField from "../pipeline/ProductTypeField";
-import { stageOptions } from "../pipeline/stageOptions";
 import { expectedSale } from "../production/expectedSale";
 import RowGroup from "../rows/RowGroup";
 import ContactPickerButton from "./ContactPickerButton";
@@ -90,7 +90,7 @@ export default function ProspectForm({ prospect, defaults }) {
       <TextField autoCapitalize="words" form={form} label="Company" name="company" next="productType" {...AS_TYPED} />
       <ProductTypeField form={form} />
       <MoneyField form={form} label="Expected value" name="expectedValue" />
-      <ChipsField form={form} label="Stage" name="stageId" options={stageOptions(stages, first.stageId)} />
+      <ChipsField form={form} label="Stage" name="stageId" options={offeredOptions(stages, first.stageId)} />
       <RowGroup>
         <OwnerField form={form} />
       </RowGroup>

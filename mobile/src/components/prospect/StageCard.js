@@ -4,9 +4,9 @@ import { useDispatch, useSelector } from "react-redux";
 import { colors, radii, spacing, surfaces, tones } from "../../constants/theme";
 import { editRecord } from "../../store/edits/editThunks";
 import { selectStages } from "../../store/records/organizationSelectors";
+import { offeredOptions } from "../../utils/options";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
 import { showToast } from "../feedback/toasts";
-import { stageOptions } from "../pipeline/stageOptions";
 import ValueRow from "../rows/ValueRow";
 import { useStageQuestion } from "./useStageQuestion";
 
@@ -53,7 +53,7 @@ export default function StageCard({ prospect, stage, sales, isReadOnly }) {
         <ChoiceDialog
           onChange={onMove}
           onClose={() => setIsChoosing(false)}
-          options={stageOptions(stages, stage.id)}
+          options={offeredOptions(stages, stage.id)}
           title="Move to"
           value={stage.id}
         />

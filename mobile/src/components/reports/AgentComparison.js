@@ -43,7 +43,7 @@ export default function AgentComparison({ agents, onOpenAgent }) {
       onPress: () => onOpenAgent(agent.userId),
       ...barOf(agent, currency)
     }))
-    .sort((one, other) => other.size - one.size);
+    .sort((first, second) => second.size - first.size);
 
   return (
     <ReportCard

@@ -21,12 +21,12 @@ const isDormant = (goal) => goal.standing === "upcoming" || goal.standing === "a
 const monthsLong = (goal) => Math.round(daysBetween(goal.startDate, goal.endDate) / 30);
 
 // The latest week's goals lead, with the same goal of different agents side by side.
-function compareByInterest(one, other) {
+function compareByInterest(first, second) {
   return (
-    isDormant(one) - isDormant(other) ||
-    monthsLong(one) - monthsLong(other) ||
-    daysBetween(one.startDate, other.startDate) ||
-    compareNames(one.title, other.title)
+    isDormant(first) - isDormant(second) ||
+    monthsLong(first) - monthsLong(second) ||
+    daysBetween(first.startDate, second.startDate) ||
+    compareNames(first.title, second.title)
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSharing } from "../../hooks/useSharing";
+import { useAction } from "../../hooks/useAction";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { shareReportPdf } from "../../store/reports/pdfThunks";
 import { hasActivity, NO_ACTIVITY, periodText } from "../../utils/reportText";
@@ -21,7 +21,7 @@ function hasTrend({ steps }) {
 export default function ReportBody({ report, scope, fetchedAt, onOpenAgent }) {
   const navigation = useNavigation();
   const { isReadOnly } = useViewedUser();
-  const { isSharing, share } = useSharing();
+  const { run, isBusy } = useAction();
   const { from, to, today } = report;
 
   function openList(routeName, name, filter) {
@@ -31,11 +31,11 @@ export default function ReportBody({ report, scope, fetchedAt, onOpenAgent }) {
   const onOpenTasks = (name, filter) =>
     openList("TaskResults", name, { status: "done", completedFrom: from, completedTo: to, ...filter });
   const onOpenSales = (name, filter) => openList("ProductionList", name, { from, to, ...filter });
-  const onExport = () => share(shareReportPdf({ report, scope, fetchedAt }));
+  const onExport = () => run(shareReportPdf({ report, scope, fetchedAt }));
 
   return (
     <>
-      <ReportSummary isExporting={isSharing} onExport={onExport} onOpenSales={onOpenSales} report={report} />
+      <ReportSummary isExporting={isBusy} onExport={onExport} onOpenSales={onOpenSales} report={report} />
       {!hasActivity(report) && <Notice message={NO_ACTIVITY} />}
       <ActivityFigures onOpenTasks={onOpenTasks} report={report} />
       {scope.isTeam && report.agents.length > 0 && <AgentComparison agents={report.agents} onOpenAgent={onOpenAgent} />}

@@ -8,6 +8,7 @@ import { useSelector } from "react-redux";
 import { colors, sizes, textStyles, tones } from "../../constants/theme";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import { countText } from "../../utils/countText";
+import { dotted } from "../../utils/dotted";
 import { changeText, goalsMetText, outOfText } from "../../utils/reportText";
 import Button from "../basics/Button";
 import SummaryCard from "../basics/SummaryCard";
@@ -33,11 +34,11 @@ export default function ReportSummary({ report, isExporting, onExport, onOpenSal
   const currency = useSelector(selectCurrency);
   const { production, tasks, goals, previous } = report;
   const totalText = moneyText(production.total, currency);
-  const counts = [
+  const counts = dotted(
     countText(production.count, "sale"),
     `${outOfText(tasks.completed, tasks.due)} tasks done`,
     `${goalsMetText(goals)} goals met`
-  ];
+  );
   const exportButton = (
     <Button icon={Share} isBusy={isExporting} label="Export PDF" onPress={onExport} variant="dark" />
   );
@@ -55,7 +56,7 @@ export default function ReportSummary({ report, isExporting, onExport, onOpenSal
         <ChevronRight color={colors.onDarkMuted} size={20} />
       </Touchable>
       <ProductionChange previous={previous} total={production.total} />
-      <Text style={textStyles.summaryMeta}>{counts.join(" · ")}</Text>
+      <Text style={textStyles.summaryMeta}>{counts}</Text>
     </SummaryCard>
   );
 }

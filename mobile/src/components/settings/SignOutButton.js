@@ -1,13 +1,13 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 import { useSelector } from "react-redux";
+import { useAction } from "../../hooks/useAction";
 import { selectWaitingCount } from "../../store/edits/queueSlice";
 import { signOut } from "../../store/session/sessionThunks";
 import { selectIsOffline } from "../../store/sync/connectionSlice";
 import { countText } from "../../utils/countText";
 import Button from "../basics/Button";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
-import { useServerAction } from "./useServerAction";
 
 function reasonToStay(waitingCount, isOffline) {
   if (waitingCount > 0) {
@@ -20,7 +20,7 @@ function reasonToStay(waitingCount, isOffline) {
 export default function SignOutButton() {
   const reason = reasonToStay(useSelector(selectWaitingCount), useSelector(selectIsOffline));
   const [isAsking, setIsAsking] = useState(false);
-  const { run, isBusy } = useServerAction();
+  const { run, isBusy } = useAction();
 
   function onSignOut() {
     setIsAsking(false);

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { spacing } from "../../constants/theme";
 import { selectUsers } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
+import { personOption } from "../../utils/options";
 import DropdownChip from "../basics/DropdownChip";
 import SegmentedSwitch from "../basics/SegmentedSwitch";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
+import FilterRow from "../layout/FilterRow";
 import PinnedBar from "../layout/PinnedBar";
 import { STATUS_OPTIONS, WHEN_OPTIONS } from "./taskFilters";
 
@@ -23,11 +23,6 @@ function OwnerSwitch({ ownerId, onChange }) {
     { value: null, label: "Everyone" },
     { value: A_PERSON, label: person?.name ?? "Person…" }
   ];
-  const people = others.map((user) => ({
-    value: user.id,
-    label: user.name,
-    detail: user.active ? undefined : "Deactivated"
-  }));
 
   return (
     <>
@@ -41,7 +36,7 @@ function OwnerSwitch({ ownerId, onChange }) {
           emptyText="Nobody else has joined yet"
           onChange={onChange}
           onClose={() => setIsChoosing(false)}
-          options={people}
+          options={others.map(personOption)}
           title="Whose tasks?"
           value={ownerId}
         />
@@ -56,7 +51,7 @@ export default function TaskFilterBar({ choices, onChange, offersOwners }) {
       {offersOwners && (
         <OwnerSwitch onChange={(ownerId) => onChange({ ...choices, ownerId })} ownerId={choices.ownerId} />
       )}
-      <View style={styles.dropdowns}>
+      <FilterRow>
         <DropdownChip
           onChange={(status) => onChange({ ...choices, status })}
           options={STATUS_OPTIONS}
@@ -69,11 +64,7 @@ export default function TaskFilterBar({ choices, onChange, offersOwners }) {
           title="Date"
           value={choices.when}
         />
-      </View>
+      </FilterRow>
     </PinnedBar>
   );
 }
-
-const styles = StyleSheet.create({
-  dropdowns: { flexDirection: "row", flexWrap: "wrap", gap: spacing.betweenChips }
-});

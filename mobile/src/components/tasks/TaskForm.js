@@ -8,6 +8,7 @@ import { addRecord, editRecord } from "../../store/edits/editThunks";
 import { selectActivityTypes, selectViewer } from "../../store/records/organizationSelectors";
 import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
 import { durationText } from "../../utils/dateText";
+import { offeredOptions } from "../../utils/options";
 import CalendarSwitch from "../calendar/CalendarSwitch";
 import { showToast } from "../feedback/toasts";
 import ChipsField from "../forms/ChipsField";
@@ -64,9 +65,7 @@ export default function TaskForm({ task, defaults = {} }) {
   });
   const [ownerId, dueAt, calendarSync] = form.watch(["ownerId", "dueAt", "calendarSync"]);
   const canLink = seesPrivateFields && actsFor(viewer, ownerId);
-  const typeOptions = activityTypes
-    .filter((type) => !type.archived || type.id === first.activityTypeId)
-    .map((type) => ({ value: type.id, label: type.name }));
+  const typeOptions = offeredOptions(activityTypes, first.activityTypeId);
 
   // A task links to its owner's goal and prospect, so the links do not follow it to someone else.
   function onChangeOwner(newOwnerId) {

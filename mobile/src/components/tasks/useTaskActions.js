@@ -2,7 +2,7 @@ import { createContext, use } from "react";
 import { useStore } from "react-redux";
 import { useDevice } from "../../hooks/useDevice";
 import { selectToday } from "../../store/clock/clockSlice";
-import { editRecord, removeRecord, restoreRecord } from "../../store/edits/editThunks";
+import { editRecord } from "../../store/edits/editThunks";
 import { selectProspectWithoutNextTask } from "../../store/tasks/taskSelectors";
 import { changeTaskStatus, moveTaskToDay, undoTaskStatus } from "../../store/tasks/taskThunks";
 import { momentText } from "../../utils/dateText";
@@ -40,16 +40,9 @@ export function useTaskActions() {
     showUndoToast(`Task moved: ${when}`, () => dispatch(editRecord("tasks", moved, { dueAt: task.dueAt })));
   }
 
-  async function remove(task) {
-    const removed = await dispatch(removeRecord("tasks", task));
-    if (removed) showUndoToast("Task deleted", () => dispatch(restoreRecord("tasks", removed)));
-    return removed;
-  }
-
   return {
     setStatus,
     moveToDay,
-    remove,
     askWhereToMove: (task) => showPrompt({ taskToMove: task }),
     askToRecount: (tally) => showPrompt({ tallyToRecount: tally })
   };

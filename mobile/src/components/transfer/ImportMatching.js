@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { selectStages } from "../../store/records/organizationSelectors";
 import { selectOwnerOptions } from "../../store/transfer/transferSelectors";
-import { stageOptions } from "../pipeline/stageOptions";
+import { offeredOptions } from "../../utils/options";
 import ColumnChoices from "./ColumnChoices";
 import LabelChoices from "./LabelChoices";
 import LayoutChoices from "./LayoutChoices";
@@ -23,7 +23,7 @@ export default function ImportMatching({ preview, choices, onChoose }) {
         matches={preview.stages}
         onDefault={(stageId) => onChoose({ stageId })}
         onMatch={(match) => onChoose({ stages: { ...choices.stages, ...match } })}
-        optionsFor={(chosenId) => stageOptions(stages, chosenId)}
+        optionsFor={(chosenId) => offeredOptions(stages, chosenId)}
         title="Stages"
       />
       {ownerOptions.length > 1 && (

@@ -2,14 +2,11 @@ import ProductionEditorScreen from "../../screens/pipeline/ProductionEditorScree
 import ProductionListScreen from "../../screens/pipeline/ProductionListScreen";
 import ProspectDetailScreen from "../../screens/pipeline/ProspectDetailScreen";
 import ProspectEditorScreen from "../../screens/pipeline/ProspectEditorScreen";
+import { editorOptions } from "./editorOptions";
 
 export default [
   { name: "ProspectDetail", component: ProspectDetailScreen, options: { title: "Prospect" } },
-  {
-    name: "ProspectEditor",
-    component: ProspectEditorScreen,
-    options: ({ route }) => ({ title: route.params?.id ? "Edit prospect" : "New prospect" })
-  },
+  { name: "ProspectEditor", component: ProspectEditorScreen, options: editorOptions("prospect") },
   {
     name: "ProductionEditor",
     component: ProductionEditorScreen,

@@ -13,10 +13,7 @@ import ChangePasswordScreen from "../../screens/settings/ChangePasswordScreen";
 import MyProfileEditorScreen from "../../screens/settings/MyProfileEditorScreen";
 import MyProfileScreen from "../../screens/settings/MyProfileScreen";
 import SettingsScreen from "../../screens/settings/SettingsScreen";
-
-function editorOptions(noun) {
-  return ({ route }) => ({ title: `${route.params.id ? "Edit" : "New"} ${noun}` });
-}
+import { editorOptions } from "./editorOptions";
 
 export default [
   { name: "Settings", component: SettingsScreen, options: { title: "Settings" } },

@@ -6,12 +6,12 @@ import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { useRefresh } from "../../hooks/useRefresh";
 import { saveActivityType } from "../../store/accounts/adminThunks";
 import { selectActivityTypes } from "../../store/records/organizationSelectors";
+import { dotted } from "../../utils/dotted";
 
 const USES = { call: "used for logged calls", meeting: "used for booked meetings" };
 
 function detailOf({ countsAsActivity, kind }) {
-  const counting = countsAsActivity ? "Counts as activity" : "Not counted as activity";
-  return USES[kind] ? `${counting} · ${USES[kind]}` : counting;
+  return dotted(countsAsActivity ? "Counts as activity" : "Not counted as activity", USES[kind]);
 }
 
 export default function ActivityTypesScreen({ navigation }) {

@@ -18,15 +18,9 @@ import { selectInbox, selectUnread } from "../../store/alerts/inboxSelectors";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectHasLoaded } from "../../store/records/recordSelectors";
 import { nearDayText } from "../../utils/dateText";
+import { withHeadings } from "../../utils/withHeadings";
 
 const EMPTY_MESSAGE = `Reminders, tasks assigned to you and goals you reach stay here for ${DAYS_IN_INBOX} days.`;
-
-function withDayHeadings(messages) {
-  const days = messages.map((message) => localDayOf(message.createdAt));
-  return messages.flatMap((message, index) =>
-    days[index] === days[index - 1] ? [message] : [{ id: days[index], day: days[index] }, message]
-  );
-}
 
 // Seeing the inbox reads its messages. They keep their mark until the user leaves, so that the new ones stand out.
 function useNewIds() {
@@ -58,10 +52,13 @@ export default function InboxScreen({ navigation }) {
   const inbox = useSelector(selectInbox);
   const isOffering = useSelector(selectIsOffering);
   const newIds = useNewIds();
-  const rows = useMemo(() => withDayHeadings(inbox), [inbox]);
+  const rows = useMemo(
+    () => withHeadings(inbox, (message) => nearDayText(localDayOf(message.createdAt), today)),
+    [inbox, today]
+  );
 
   function renderRow({ item }) {
-    if (item.day) return <SectionTitle title={nearDayText(item.day, today)} />;
+    if (item.heading) return <SectionTitle title={item.heading} />;
 
     const target = messageTarget(item);
     const onPress = target && (() => navigation.navigate(...target));
@@ -76,7 +73,7 @@ export default function InboxScreen({ navigation }) {
         empty={
           hasLoaded ? <EmptyState icon={Bell} message={EMPTY_MESSAGE} title="No notifications yet" /> : <LoadingState />
         }
-        getItemType={(item) => (item.day ? "heading" : "message")}
+        getItemType={(item) => (item.heading ? "heading" : "message")}
         header={isOffering && <NotificationOffer />}
         renderItem={renderRow}
       />

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import DropdownChip from "../../components/basics/DropdownChip";
 import SegmentedSwitch from "../../components/basics/SegmentedSwitch";
 import GoalList from "../../components/goals/GoalList";
+import FilterRow from "../../components/layout/FilterRow";
 import PinnedBar from "../../components/layout/PinnedBar";
 import TabPage from "../../components/layout/TabPage";
 import { useOwnerChoice } from "../../hooks/useOwnerChoice";
@@ -25,16 +25,12 @@ export default function GoalsScreen() {
       <PinnedBar>
         <SegmentedSwitch onChange={setShelf} options={SHELVES} value={shelf} />
         {chooser && (
-          <View style={styles.owner}>
+          <FilterRow>
             <DropdownChip {...chooser} />
-          </View>
+          </FilterRow>
         )}
       </PinnedBar>
       <GoalList key={`${chooser?.value} ${shelf}`} isReadOnly={isReadOnly} shelf={shelf} whose={whose} />
     </TabPage>
   );
 }
-
-const styles = StyleSheet.create({
-  owner: { flexDirection: "row" }
-});

@@ -21,6 +21,7 @@ import { useEditor } from "../../hooks/useEditor";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectMe, selectOverseenUsers, selectUsersById } from "../../store/records/organizationSelectors";
 import { callServer } from "../../store/server/serverThunks";
+import { namedOption } from "../../utils/options";
 
 const GOAL_CHOICES = [
   { value: "archive", label: "Archive them" },
@@ -35,7 +36,7 @@ const GOAL_HINTS = {
 function HandoverFields({ form, leaver, counts }) {
   const me = useSelector(selectMe);
   const others = useSelector(selectOverseenUsers).filter((user) => user.active && user.id !== leaver.id);
-  const successors = [{ value: me.id, label: "Me" }, ...others.map(({ id, name }) => ({ value: id, label: name }))];
+  const successors = [{ value: me.id, label: "Me" }, ...others.map(namedOption)];
 
   return (
     <>

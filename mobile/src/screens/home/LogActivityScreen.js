@@ -16,26 +16,26 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectOwnDayTotals } from "../../store/goals/goalSelectors";
 import { selectActivityTypes, selectActivityTypesById } from "../../store/records/organizationSelectors";
 import { nearDayText } from "../../utils/dateText";
+import { offeredOptions } from "../../utils/options";
 
 const USUAL_COUNTS = [5, 10, 20, 30, 40].map((count) => ({ value: count, label: String(count) }));
 const RECENT_DAY_OFFSETS = [0, -1, -2];
 
 export default function LogActivityScreen({ navigation, route }) {
   const today = useSelector(selectToday);
-  const types = useSelector(selectActivityTypes).filter((type) => !type.archived);
+  const typeOptions = offeredOptions(useSelector(selectActivityTypes));
   const typesById = useSelector(selectActivityTypesById);
   const dayTotals = useSelector(selectOwnDayTotals);
   const tally = useTally();
 
   const form = useEditor({
     schema: talliesSchema(today),
-    defaultValues: { activityTypeId: route.params?.activityTypeId ?? types[0]?.id, count: 1, day: today },
+    defaultValues: { activityTypeId: route.params?.activityTypeId ?? typeOptions[0]?.value, count: 1, day: today },
     onSave: (values) => tally(typesById[values.activityTypeId], values.count, values.day),
     onSaved: () => navigation.goBack()
   });
   const { activityTypeId, count, day } = useWatch({ control: form.control });
 
-  const typeOptions = types.map((type) => ({ value: type.id, label: type.name }));
   const recentDays = RECENT_DAY_OFFSETS.map((offset) => addDays(today, offset));
   const dayOptions = recentDays.map((value) => ({ value, label: nearDayText(value, today) }));
   const counted = dayTotals[day]?.done[activityTypeId];

@@ -11,13 +11,13 @@ import TabPage from "../../components/layout/TabPage";
 import EmptyPipeline from "../../components/pipeline/EmptyPipeline";
 import PipelineFilters from "../../components/pipeline/PipelineFilters";
 import ProspectRow from "../../components/pipeline/ProspectRow";
-import { stageOptions } from "../../components/pipeline/stageOptions";
 import { useProspects } from "../../components/pipeline/useProspects";
 import { useOwnerChoice } from "../../hooks/useOwnerChoice";
 import { useSettledText } from "../../hooks/useSettledText";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { stageLines } from "../../store/pipeline/stageLines";
 import { selectCurrency, selectStages } from "../../store/records/organizationSelectors";
+import { offeredOptions } from "../../utils/options";
 
 const NO_FILTERS = { stageId: null, attention: null };
 const ALL_STAGES = { value: null, label: "All" };
@@ -59,7 +59,7 @@ export default function PipelineScreen() {
         <SearchBox onChangeText={setTyped} placeholder="Name, company, stage or notes" value={typed} />
         <ChipRow
           onChange={(id) => choose({ stageId: id })}
-          options={[ALL_STAGES, ...stageOptions(stages, stageId)]}
+          options={[ALL_STAGES, ...offeredOptions(stages, stageId)]}
           scrolls
           value={stageId}
         />

@@ -8,7 +8,6 @@ import SummaryCard from "../../components/basics/SummaryCard";
 import EmptyState from "../../components/feedback/EmptyState";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ListPage from "../../components/layout/ListPage";
-import { dotted } from "../../utils/dotted";
 import SaleRow from "../../components/production/SaleRow";
 import { salesTotal } from "../../components/production/salesTotal";
 import { textStyles } from "../../constants/theme";
@@ -17,15 +16,10 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
 import { countText } from "../../utils/countText";
 import { dayRangeText, monthText } from "../../utils/dateText";
+import { dotted } from "../../utils/dotted";
+import { withHeadings } from "../../utils/withHeadings";
 
-const monthOf = (sale) => sale?.date.slice(0, 7);
 const typeOfLine = (line) => (line.heading ? "heading" : "sale");
-
-function withMonthHeadings(sales) {
-  return sales.flatMap((sale, index) =>
-    monthOf(sale) === monthOf(sales[index - 1]) ? [sale] : [{ id: monthOf(sale), heading: monthText(sale.date) }, sale]
-  );
-}
 
 function TotalCard({ list, filter: { ownerId, from, to } }) {
   const currency = useSelector(selectCurrency);
@@ -44,7 +38,7 @@ function TotalCard({ list, filter: { ownerId, from, to } }) {
 export default function ProductionListScreen({ navigation, route }) {
   const { filter, isReadOnly } = route.params;
   const list = useRecordList("production", filter);
-  const lines = useMemo(() => withMonthHeadings(list.items), [list.items]);
+  const lines = useMemo(() => withHeadings(list.items, (sale) => monthText(sale.date)), [list.items]);
   const onAdd = () => navigation.navigate("ProductionEditor", { defaults: { ownerId: filter.ownerId } });
 
   function renderLine({ item: line }) {

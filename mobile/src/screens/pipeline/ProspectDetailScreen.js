@@ -1,27 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { Text } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
-import Card from "../../components/basics/Card";
+import { useSelector } from "react-redux";
 import SectionTitle from "../../components/basics/SectionTitle";
 import RecordView from "../../components/feedback/RecordView";
 import SavedCopyNote from "../../components/feedback/SavedCopyNote";
-import { showUndoToast } from "../../components/feedback/toasts";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ScrollPage from "../../components/layout/ScrollPage";
-import RecordActions from "../../components/pipeline/RecordActions";
 import ProspectHeadline from "../../components/prospect/ProspectHeadline";
 import ProspectSales from "../../components/prospect/ProspectSales";
 import ProspectTasks from "../../components/prospect/ProspectTasks";
 import StageCard from "../../components/prospect/StageCard";
 import StageHistory from "../../components/prospect/StageHistory";
 import { useProspectRecords, useProspectSales, useStageHistory } from "../../components/prospect/useProspectRecords";
+import NotesCard from "../../components/records/NotesCard";
+import RecordActions from "../../components/records/RecordActions";
 import RowGroup from "../../components/rows/RowGroup";
 import ValueRow from "../../components/rows/ValueRow";
-import { textStyles } from "../../constants/theme";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useRecord } from "../../hooks/useRecord";
 import { useRefresh } from "../../hooks/useRefresh";
 import { selectToday } from "../../store/clock/clockSlice";
-import { removeRecord, restoreRecord } from "../../store/edits/editThunks";
 import { prospectFacts, standingOf } from "../../store/pipeline/prospectSelectors";
 import { selectStagesById, selectUsersById } from "../../store/records/organizationSelectors";
 
@@ -35,20 +32,14 @@ function AboutProspect({ prospect: { phone, email, notes, ownerId } }) {
         {email ? <ValueRow label="Email" value={email} /> : null}
         <ValueRow label="Owner" value={owner?.name} />
       </RowGroup>
-      {notes ? (
-        <Card title="Notes">
-          <Text selectable style={textStyles.body}>
-            {notes}
-          </Text>
-        </Card>
-      ) : null}
+      <NotesCard notes={notes} />
     </>
   );
 }
 
 function ProspectDetail({ prospect, lookup, isReadOnly }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
+  const deleteWithUndo = useDeleteWithUndo("pipelineItems");
   const today = useSelector(selectToday);
   const stage = useSelector(selectStagesById)[prospect.stageId];
   const tasks = useProspectRecords("tasks", prospect);
@@ -59,11 +50,7 @@ function ProspectDetail({ prospect, lookup, isReadOnly }) {
   const ownersTasks = tasks.items.filter((task) => task.ownerId === prospect.ownerId);
   const facts = prospectFacts(prospect, { tasks: ownersTasks, moves: moves.items, sales: sales.items });
 
-  async function onDelete() {
-    const removed = await dispatch(removeRecord("pipelineItems", prospect));
-    if (removed) showUndoToast("Prospect deleted", () => dispatch(restoreRecord("pipelineItems", removed)));
-    return Boolean(removed);
-  }
+  const onDelete = () => deleteWithUndo([prospect], "Prospect deleted");
 
   return (
     <ScrollPage {...useRefresh(lookup.refresh, tasks.refresh, sales.refresh, moves.refresh)}>
@@ -83,12 +70,7 @@ function ProspectDetail({ prospect, lookup, isReadOnly }) {
       <SectionTitle title="Details" />
       <AboutProspect prospect={prospect} />
       <StageHistory list={moves} />
-      <RecordActions
-        collection="pipelineItems"
-        id={prospect.id}
-        noun="prospect"
-        onDelete={isReadOnly ? null : onDelete}
-      />
+      <RecordActions collection="pipelineItems" id={prospect.id} onDelete={isReadOnly ? null : onDelete} />
     </ScrollPage>
   );
 }

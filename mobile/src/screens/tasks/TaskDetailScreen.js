@@ -3,16 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Check from "lucide-react-native/icons/check";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
-import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Lock from "lucide-react-native/icons/lock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import Trash from "lucide-react-native/icons/trash";
-import { Text } from "react-native";
 import { useSelector } from "react-redux";
-import Badge from "../../components/basics/Badge";
 import Button from "../../components/basics/Button";
-import Card from "../../components/basics/Card";
-import SummaryCard from "../../components/basics/SummaryCard";
 import CalendarNotice from "../../components/calendar/CalendarNotice";
 import Notice from "../../components/feedback/Notice";
 import RecordView from "../../components/feedback/RecordView";
@@ -20,44 +14,21 @@ import SavedCopyNote from "../../components/feedback/SavedCopyNote";
 import Columns from "../../components/layout/Columns";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ScrollPage from "../../components/layout/ScrollPage";
+import NotesCard from "../../components/records/NotesCard";
+import RecordActions from "../../components/records/RecordActions";
 import MenuRow from "../../components/rows/MenuRow";
-import RowGroup from "../../components/rows/RowGroup";
 import TaskFacts from "../../components/tasks/TaskFacts";
-import { isOverdue, TASK_STATUS_LABELS } from "../../components/tasks/taskText";
+import TaskHeadline from "../../components/tasks/TaskHeadline";
 import { useTaskActions } from "../../components/tasks/useTaskActions";
-import { textStyles } from "../../constants/theme";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useRecord } from "../../hooks/useRecord";
 import { useRefresh } from "../../hooks/useRefresh";
-import { selectToday } from "../../store/clock/clockSlice";
-import { selectActivityTypesById, selectViewer } from "../../store/records/organizationSelectors";
-import { durationText, momentText } from "../../utils/dateText";
-
-const STATUS_TONES = { open: "info", done: "success", cancelled: "neutral" };
+import { selectViewer } from "../../store/records/organizationSelectors";
 
 const WHAT_IS_HIDDEN = {
   creator: "You set this task. Its notes, goal and prospect are private to its owner.",
   colleague: "This is a colleague's task. Its details are private, and you cannot change it."
 };
-
-function TaskHeadline({ task }) {
-  const today = useSelector(selectToday);
-  const type = useSelector(selectActivityTypesById)[task.activityTypeId];
-  const badge = isOverdue(task, today)
-    ? { label: "Overdue", tone: "danger" }
-    : { label: TASK_STATUS_LABELS[task.status], tone: STATUS_TONES[task.status] };
-  const duration = task.durationMin ? ` · ${durationText(task.durationMin)}` : "";
-
-  return (
-    <SummaryCard corner={<Badge {...badge} />} tag={type?.name ?? "Task"}>
-      <Text role="heading" selectable style={textStyles.summaryTitle}>
-        {task.title}
-      </Text>
-      <Text style={textStyles.summaryStrong}>
-        {task.dueAt ? momentText(task.dueAt, today) + duration : "No due date"}
-      </Text>
-    </SummaryCard>
-  );
-}
 
 function MainActions({ task }) {
   const { setStatus, askWhereToMove } = useTaskActions();
@@ -72,38 +43,16 @@ function MainActions({ task }) {
   );
 }
 
-function OtherActions({ task, canEdit, seesHistory }) {
-  const navigation = useNavigation();
-  const { setStatus, remove } = useTaskActions();
-
-  async function onDelete() {
-    if ((await remove(task)) && navigation.isFocused()) navigation.goBack();
-  }
-
-  return (
-    <RowGroup>
-      {seesHistory && (
-        <MenuRow
-          icon={RotateCcwClock}
-          onPress={() => navigation.navigate("RecordHistory", { collection: "tasks", id: task.id })}
-          title="History"
-        />
-      )}
-      {canEdit && task.status === "open" && (
-        <MenuRow icon={CircleSlash} isAction onPress={() => setStatus(task, "cancelled")} title="Cancel task" />
-      )}
-      {canEdit && <MenuRow icon={Trash} isAction onPress={onDelete} title="Delete task" tone="danger" />}
-    </RowGroup>
-  );
-}
-
 function TaskDetail({ task, isReadOnly }) {
   const navigation = useNavigation();
+  const { setStatus } = useTaskActions();
+  const deleteWithUndo = useDeleteWithUndo("tasks");
   const viewer = useSelector(selectViewer);
   const access = taskAccess(viewer, task);
   const canEdit = !isReadOnly && canEditTask(viewer, task);
   // A tally records what happened. It can be deleted, but there is nothing in it to plan or reopen.
   const canPlan = canEdit && !task.isTally;
+  const onDelete = () => deleteWithUndo([task], "Task deleted");
 
   return (
     <>
@@ -112,15 +61,18 @@ function TaskDetail({ task, isReadOnly }) {
       {canPlan && <MainActions task={task} />}
       <CalendarNotice task={task} />
       <TaskFacts isReadOnly={isReadOnly} task={task} />
-      {access === "full" && task.notes ? (
-        <Card title="Notes">
-          <Text selectable style={textStyles.body}>
-            {task.notes}
-          </Text>
-        </Card>
-      ) : null}
+      {access === "full" && <NotesCard notes={task.notes} />}
       {access in WHAT_IS_HIDDEN && <Notice icon={Lock} message={WHAT_IS_HIDDEN[access]} tone="neutral" />}
-      <OtherActions canEdit={canEdit} seesHistory={access === "full"} task={task} />
+      <RecordActions
+        collection="tasks"
+        id={task.id}
+        onDelete={canEdit ? onDelete : null}
+        showsHistory={access === "full"}
+      >
+        {canEdit && task.status === "open" && (
+          <MenuRow icon={CircleSlash} isAction onPress={() => setStatus(task, "cancelled")} title="Cancel task" />
+        )}
+      </RecordActions>
     </>
   );
 }

@@ -1,5 +1,4 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 import Card from "../../components/basics/Card";
 import Chip from "../../components/basics/Chip";
@@ -9,18 +8,16 @@ import ScrollPage from "../../components/layout/ScrollPage";
 import SheetBody from "../../components/oneOnOne/SheetBody";
 import OverseenPerson from "../../components/team/OverseenPerson";
 import PersonLine from "../../components/team/PersonLine";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import { shortDayText } from "../../utils/dateText";
 
-const NARROW_PHONE = 360;
-
 function Sheet({ agent, onChooseAgent }) {
   const answer = useServerAnswer(`/users/${agent.id}/one-on-one`);
   const refresh = useRefresh(answer.refresh);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_PHONE;
+  const isNarrow = useIsNarrow();
   const agents = useSelector(selectAgentsToReview);
   const next = agents[(agents.indexOf(agent) + 1) % agents.length] ?? agent;
 

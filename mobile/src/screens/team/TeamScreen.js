@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import DropdownChip from "../../components/basics/DropdownChip";
 import SectionTitle from "../../components/basics/SectionTitle";
+import FilterRow from "../../components/layout/FilterRow";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ListPage from "../../components/layout/ListPage";
 import LeaverCard from "../../components/team/LeaverCard";
 import MemberCard from "../../components/team/MemberCard";
 import NoLongerOverseen from "../../components/team/NoLongerOverseen";
-import TeamSummary from "../../components/team/TeamSummary";
 import { teamLines } from "../../components/team/teamLines";
+import TeamSummary from "../../components/team/TeamSummary";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectOverseenUsers } from "../../store/records/organizationSelectors";
 import { selectTeamScopes } from "../../store/reports/scopeSelectors";
@@ -36,9 +36,9 @@ export default function TeamScreen({ navigation }) {
   const header = (
     <>
       {scopes.length > 1 && (
-        <View style={styles.filter}>
+        <FilterRow>
           <DropdownChip onChange={setChosenScope} options={scopes} title="Show" value={scope.value} />
-        </View>
+        </FilterRow>
       )}
       {people && <TeamSummary agents={people.filter((person) => person.role === "agent")} name={scope.name} />}
     </>
@@ -57,7 +57,3 @@ export default function TeamScreen({ navigation }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { flexDirection: "row" }
-});

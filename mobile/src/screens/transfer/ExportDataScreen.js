@@ -5,16 +5,17 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Share from "lucide-react-native/icons/share";
 import Target from "lucide-react-native/icons/target";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+import { ActivityIndicator, Text } from "react-native";
 import { useSelector } from "react-redux";
 import DropdownChip from "../../components/basics/DropdownChip";
+import FilterRow from "../../components/layout/FilterRow";
 import ScrollPage from "../../components/layout/ScrollPage";
 import MenuRow from "../../components/rows/MenuRow";
 import RowGroup from "../../components/rows/RowGroup";
-import { useServerAction } from "../../components/settings/useServerAction";
 import PastExportRow from "../../components/transfer/PastExportRow";
 import PastSection, { PAST_PAGE } from "../../components/transfer/PastSection";
-import { colors, spacing, textStyles } from "../../constants/theme";
+import { colors, textStyles } from "../../constants/theme";
+import { useAction } from "../../hooks/useAction";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectToday } from "../../store/clock/clockSlice";
@@ -44,7 +45,7 @@ export default function ExportDataScreen() {
   const [scopeValue, setScopeValue] = useState(scopes[0].value);
   const [periodValue, setPeriodValue] = useState("all");
   const [lastTable, setLastTable] = useState(null);
-  const { run, isBusy } = useServerAction();
+  const { run, isBusy } = useAction();
   const pastExports = useServerAnswer("/activity-log", PAST_PAGE);
 
   const scope = scopes.find(({ value }) => value === scopeValue) ?? scopes[0];
@@ -58,12 +59,12 @@ export default function ExportDataScreen() {
 
   return (
     <ScrollPage {...useRefresh(pastExports.refresh)}>
-      <View style={styles.filters}>
+      <FilterRow>
         {scopes.length > 1 && (
           <DropdownChip onChange={setScopeValue} options={scopes} title="Whose" value={scope.value} />
         )}
         <DropdownChip onChange={setPeriodValue} options={PERIODS} title="Period" value={periodValue} />
-      </View>
+      </FilterRow>
       <RowGroup>
         {TABLES.map(({ name, title, icon, holds, dated }) => (
           <MenuRow
@@ -94,7 +95,3 @@ export default function ExportDataScreen() {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: "row", flexWrap: "wrap", gap: spacing.betweenChips }
-});

@@ -13,10 +13,10 @@ import ScrollPage from "../../components/layout/ScrollPage";
 import MenuRow from "../../components/rows/MenuRow";
 import RowGroup from "../../components/rows/RowGroup";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
-import { useServerAction } from "../../components/settings/useServerAction";
 import ImportReview from "../../components/transfer/ImportReview";
 import PastImportRow from "../../components/transfer/PastImportRow";
 import PastSection, { PAST_PAGE } from "../../components/transfer/PastSection";
+import { useAction } from "../../hooks/useAction";
 import { useDevice } from "../../hooks/useDevice";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
@@ -64,7 +64,7 @@ function Success({ count, onOpenPipeline, onPick }) {
 
 export default function ImportProspectsScreen({ navigation }) {
   const { newId } = useDevice();
-  const { run } = useServerAction();
+  const { run } = useAction();
   // The file's bytes are held here alone, so they are gone once the screen is.
   const [file, setFile] = useState(null);
   const [result, setResult] = useState(null);

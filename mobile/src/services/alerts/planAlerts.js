@@ -1,5 +1,6 @@
 import { addDays, eachDay, localDayOf, localTimeOn } from "@fieldpace/rules/days";
 import { REMINDER_LEAD_MINUTES, reminderMessage, SUMMARY_HOUR, summaryMessage } from "@fieldpace/rules/notifications";
+import { comparePlain } from "@fieldpace/rules/order";
 import dayjs from "dayjs";
 import { timeText } from "../../utils/dateText";
 
@@ -12,7 +13,7 @@ const DAYS_OF_SUMMARIES = 7;
 export function planReminders(tasks, now) {
   return tasks
     .filter((task) => task.dueAt > now)
-    .sort((a, b) => (a.dueAt < b.dueAt ? -1 : 1))
+    .sort((first, second) => comparePlain(first.dueAt, second.dueAt))
     .slice(0, MOST_REMINDERS)
     .map((task) => ({
       id: `reminder-${task.id}-${Date.parse(task.dueAt)}`,

@@ -1,3 +1,4 @@
+import { comparePlain } from "@fieldpace/rules/order";
 import { eventFinder } from "./findEvents";
 import { eventFields, hasFields, isAheadOf, tagOf } from "./taskEvent";
 
@@ -14,7 +15,7 @@ function versionOf(task) {
 
 // Every phone must pick the same copy to keep, or each would delete the other's.
 function newestFirst(events) {
-  return [...events].sort((a, b) => (tagOf(a).copyId < tagOf(b).copyId ? 1 : -1));
+  return [...events].sort((first, second) => comparePlain(tagOf(second).copyId, tagOf(first).copyId));
 }
 
 async function eventsOf(run, task) {
@@ -97,7 +98,7 @@ export async function syncCalendar(request) {
   }
 
   const taskIds = new Set(tasks.map(({ id }) => id));
-  const latestFirst = tasks.filter(needsWork).sort((a, b) => (a.dueAt < b.dueAt ? 1 : -1));
+  const latestFirst = tasks.filter(needsWork).sort((first, second) => comparePlain(second.dueAt, first.dueAt));
   const withdrawnIds = [...links.keys()].filter((id) => !taskIds.has(id));
   const unlinkedIds = [...found.keys()].filter((id) => !taskIds.has(id) && !links.has(id));
   const steps = [

@@ -1,3 +1,4 @@
+import { comparePlain } from "@fieldpace/rules/order";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectPhoneSetting } from "../phone/phoneSettingsSlice";
 import { selectOwnRecords } from "../records/recordSelectors";
@@ -12,7 +13,7 @@ export const selectInbox = createSelector([selectMessages, selectIdsReadHere], (
   const readHere = new Set(idsReadHere);
   return messages
     .map((message) => ({ ...message, isRead: message.readAt !== null || readHere.has(message.id) }))
-    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+    .sort((first, second) => comparePlain(second.createdAt, first.createdAt));
 });
 
 export const selectUnread = createSelector([selectInbox], (inbox) => inbox.filter((message) => !message.isRead));

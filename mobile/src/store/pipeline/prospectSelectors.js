@@ -1,5 +1,6 @@
 import { isSamePhone } from "@fieldpace/rules/pipeline/contact";
 import { followUpFacts, nextStepOf } from "@fieldpace/rules/pipeline/nextStep";
+import { groupRows } from "@fieldpace/rules/rows";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectToday } from "../clock/clockSlice";
 import { selectStagesById } from "../records/organizationSelectors";
@@ -12,13 +13,8 @@ const selectOwn = (collection) => (state) => selectOwnRecords(state, collection)
 
 // Gives a function from a prospect's id to its records.
 function indexByProspect(...lists) {
-  const index = new Map();
-  for (const records of lists) {
-    for (const record of records.filter((each) => each.pipelineItemId)) {
-      if (!index.has(record.pipelineItemId)) index.set(record.pipelineItemId, []);
-      index.get(record.pipelineItemId).push(record);
-    }
-  }
+  const linked = lists.flatMap((records) => records.filter((record) => record.pipelineItemId));
+  const index = groupRows(linked, "pipelineItemId");
   return (prospectId) => index.get(prospectId) ?? NONE;
 }
 

@@ -4,17 +4,22 @@ import { selectOrganization, selectStagesById } from "../records/organizationSel
 
 // Each PDF is made from what its screen shows, so the two agree, and a saved copy can be shared offline.
 
-export function shareReportPdf({ report, scope, fetchedAt }) {
-  return (dispatch, getState, { device }) => {
-    const organization = selectOrganization(getState());
-    return device.documents.sharePdf(reportPdf({ report, scope, organization, fetchedAt }));
+function sharePdf(makePdf) {
+  return async (dispatch, getState, { device }) => {
+    try {
+      await device.documents.sharePdf(makePdf(getState()));
+    } catch (cause) {
+      throw new Error("The file could not be shared. Check the phone's free space, then try again.", { cause });
+    }
   };
 }
 
+export function shareReportPdf({ report, scope, fetchedAt }) {
+  return sharePdf((state) => reportPdf({ report, scope, fetchedAt, organization: selectOrganization(state) }));
+}
+
 export function shareOneOnOnePdf({ sheet, fetchedAt }) {
-  return (dispatch, getState, { device }) => {
-    const organization = selectOrganization(getState());
-    const stagesById = selectStagesById(getState());
-    return device.documents.sharePdf(oneOnOnePdf({ sheet, organization, stagesById, fetchedAt }));
-  };
+  return sharePdf((state) =>
+    oneOnOnePdf({ sheet, fetchedAt, organization: selectOrganization(state), stagesById: selectStagesById(state) })
+  );
 }

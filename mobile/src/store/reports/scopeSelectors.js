@@ -1,5 +1,6 @@
 import { isLeader } from "@fieldpace/rules/access";
 import { createSelector } from "@reduxjs/toolkit";
+import { personOption } from "../../utils/options";
 import { selectMe, selectOverseenUsers, selectTeams } from "../records/organizationSelectors";
 
 // A scope is an option for a choice dialog, whose `value` the server takes. `name` is its name in print, and `filter`
@@ -7,9 +8,8 @@ import { selectMe, selectOverseenUsers, selectTeams } from "../records/organizat
 
 export function personScope(user) {
   return {
+    ...personOption(user),
     value: `user:${user.id}`,
-    label: user.name,
-    detail: user.active ? undefined : "Deactivated",
     name: user.name,
     isTeam: false,
     filter: { ownerId: user.id }

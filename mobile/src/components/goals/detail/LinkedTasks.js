@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRecordList } from "../../../hooks/useRecordList";
 import SectionTitle from "../../basics/SectionTitle";
+import EmptySection from "../../feedback/EmptySection";
 import MenuRow from "../../rows/MenuRow";
 import RowGroup from "../../rows/RowGroup";
 import TaskRow from "../../tasks/TaskRow";
-import EmptySection from "../EmptySection";
 
 const MOST_ROWS = 10;
 

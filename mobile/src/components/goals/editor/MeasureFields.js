@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
 import { selectActivityTypes } from "../../../store/records/organizationSelectors";
+import { offeredOptions } from "../../../utils/options";
 import ChipsField from "../../forms/ChipsField";
 import MoneyField from "../../forms/MoneyField";
 import WholeNumberField from "../../forms/WholeNumberField";
@@ -16,9 +17,6 @@ const ANY_TYPE = { value: null, label: "Any activity" };
 export default function MeasureFields({ form }) {
   const activityTypes = useSelector(selectActivityTypes);
   const [metric, activityTypeId] = useWatch({ control: form.control, name: ["metric", "activityTypeId"] });
-  const typeOptions = activityTypes
-    .filter((type) => !type.archived || type.id === activityTypeId)
-    .map((type) => ({ value: type.id, label: type.name }));
   const isMoney = metric === "productionAmount";
   const TargetField = isMoney ? MoneyField : WholeNumberField;
 
@@ -50,7 +48,7 @@ export default function MeasureFields({ form }) {
           label="Activity type"
           name="activityTypeId"
           onChange={suggestTitle}
-          options={[...typeOptions, ANY_TYPE]}
+          options={[...offeredOptions(activityTypes, activityTypeId), ANY_TYPE]}
         />
       )}
       <TargetField form={form} label="Target" name="target" />

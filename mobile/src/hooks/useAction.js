@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
-import { showErrorToast } from "../feedback/toasts";
+import { showErrorToast } from "../components/feedback/toasts";
 
 // For a button with no form: runs one thunk at a time, and shows a failure in a toast.
-export function useServerAction() {
+export function useAction() {
   const dispatch = useDispatch();
   const [isBusy, setIsBusy] = useState(false);
   // A second tap can arrive before the button has been drawn as busy.

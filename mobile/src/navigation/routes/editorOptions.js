@@ -1,0 +1,3 @@
+export function editorOptions(noun) {
+  return ({ route }) => ({ title: `${route.params?.id ? "Edit" : "New"} ${noun}` });
+}
