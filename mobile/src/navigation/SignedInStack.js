@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import NotificationOpener from "../components/alerts/NotificationOpener";
+import CallOutcomePrompt from "../components/calls/CallOutcomePrompt";
 import GoalCelebration from "../components/goals/GoalCelebration";
-import CallOutcomePrompt from "../components/pipeline/CallOutcomePrompt";
 import SyncFrame from "../components/sync/SyncFrame";
 import { useRefusalToast } from "../components/sync/useRefusalToast";
 import TaskPrompts from "../components/tasks/TaskPrompts";

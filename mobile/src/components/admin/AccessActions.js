@@ -6,10 +6,10 @@ import { useState } from "react";
 import { useAction } from "../../hooks/useAction";
 import { issueResetCode, saveMembership } from "../../store/accounts/adminThunks";
 import Button from "../basics/Button";
+import ConfirmChangeDialog from "../dialogs/ConfirmChangeDialog";
 import { showToast } from "../feedback/toasts";
 import CodeDialog from "./CodeDialog";
 import { resetMessage } from "./codeMessages";
-import ConfirmChangeDialog from "./ConfirmChangeDialog";
 
 function ResetCodeButton({ user }) {
   const { run, isBusy } = useAction();

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
+import { ROLE_TEXTS } from "../../constants/roles";
 import { textStyles } from "../../constants/theme";
 import { selectOrganization, selectTeams, selectUsersById } from "../../store/records/organizationSelectors";
 import { dotted } from "../../utils/dotted";
@@ -7,7 +8,6 @@ import Badge from "../basics/Badge";
 import Button from "../basics/Button";
 import Card from "../basics/Card";
 import Columns from "../layout/Columns";
-import { ROLE_TEXTS } from "../settings/roles";
 import { teamNameText } from "../settings/teamText";
 import { expiryText, inviteMessage } from "./codeMessages";
 import ShareButton from "./ShareButton";

@@ -1,6 +1,6 @@
 import { ROLES } from "@fieldpace/rules/validation/organization";
+import { ROLE_TEXTS } from "../../constants/roles";
 import ChipsField from "../forms/ChipsField";
-import { ROLE_TEXTS } from "../settings/roles";
 
 const OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_TEXTS[role].label }));
 

@@ -2,23 +2,12 @@ import { REMINDER_LEAD_MINUTES } from "@fieldpace/rules/notifications";
 import { StyleSheet, Text, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
-import { selectTasksToRemindOf } from "../../store/alerts/alertPlan";
-import { selectNotificationAccess } from "../../store/alerts/alertsSlice";
 import { requestNotificationAccess } from "../../store/alerts/alertThunks";
-import { selectInbox } from "../../store/alerts/inboxSelectors";
-import { phoneSettingChanged, selectPhoneSetting } from "../../store/phone/phoneSettingsSlice";
+import { closeOffer, selectIsOffering } from "../../store/alerts/notificationOffer";
 import Button from "../basics/Button";
 import Card from "../basics/Card";
 import Columns from "../layout/Columns";
 import KindIcon from "./KindIcon";
-
-const ANSWERED_SETTING = "hasAnsweredNotificationOffer";
-
-// iOS shows its dialog only once, so the offer waits until there is something to be notified of.
-export function selectIsOffering(state) {
-  if (selectNotificationAccess(state) !== "undetermined" || selectPhoneSetting(state, ANSWERED_SETTING)) return false;
-  return selectTasksToRemindOf(state).length > 0 || selectInbox(state).length > 0;
-}
 
 // A card rather than a dialog, so that it never stands between the user and a job.
 export default function NotificationOffer() {
@@ -26,7 +15,7 @@ export default function NotificationOffer() {
   const isOffering = useSelector(selectIsOffering);
   if (!isOffering) return null;
 
-  const onDismiss = () => dispatch(phoneSettingChanged({ name: ANSWERED_SETTING, value: true }));
+  const onDismiss = () => dispatch(closeOffer());
 
   async function onAccept() {
     await dispatch(requestNotificationAccess());

@@ -1,4 +1,4 @@
-import { addDays, eachDay, localTimeOn, weekdayOf } from "@fieldpace/rules/days";
+import { addDays, localTimeOn } from "@fieldpace/rules/days";
 import { taskFields } from "@fieldpace/rules/validation/task";
 import { useDispatch, useSelector } from "react-redux";
 import { useDevice } from "../../hooks/useDevice";
@@ -7,6 +7,7 @@ import { requestCalendarAccess } from "../../store/calendar/calendarThunks";
 import { selectToday } from "../../store/clock/clockSlice";
 import { addProspectTask } from "../../store/pipeline/callThunks";
 import { selectMe } from "../../store/records/organizationSelectors";
+import { firstWorkdayFrom } from "../../store/tasks/dueTimes";
 import { momentText } from "../../utils/dateText";
 import FormDialog from "../dialogs/FormDialog";
 import { showToast } from "../feedback/toasts";
@@ -15,11 +16,6 @@ import DueField from "../forms/DueField";
 const MEETING = { durationMin: 60, calendarSync: true };
 const USUAL_HOUR = 10;
 const SCHEMA = taskFields.pick({ dueAt: true });
-
-function nextWorkday(today, workdays) {
-  const week = eachDay(addDays(today, 1), addDays(today, 7));
-  return week.find((day) => workdays.includes(weekdayOf(day))) ?? week[0];
-}
 
 export default function BookingDialog({ prospect, onClose }) {
   const dispatch = useDispatch();
@@ -40,7 +36,7 @@ export default function BookingDialog({ prospect, onClose }) {
 
   const form = useEditor({
     schema: SCHEMA,
-    defaultValues: { dueAt: localTimeOn(nextWorkday(today, workdays), USUAL_HOUR) },
+    defaultValues: { dueAt: localTimeOn(firstWorkdayFrom(addDays(today, 1), workdays), USUAL_HOUR) },
     onSave: ({ dueAt }) => dispatch(addProspectTask(prospect, "meeting", { ...MEETING, dueAt })),
     onSaved
   });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
+import { REPEAT_LABELS } from "../../constants/goalLabels";
 import { colors, textStyles, tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
@@ -9,7 +10,6 @@ import { dotted } from "../../utils/dotted";
 import Badge from "../basics/Badge";
 import Card from "../basics/Card";
 import ProgressBar from "../basics/ProgressBar";
-import { REPEAT_LABELS } from "./repeatLabels";
 import { useGoalProgress } from "./useGoalProgress";
 
 function Details({ goal, showsOwner }) {

@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import { spacing } from "../../constants/theme";
 import { useRecordList } from "../../hooks/useRecordList";
 import { selectToday } from "../../store/clock/clockSlice";
+import { byUrgency, goalFilters } from "../../store/goals/shelves";
 import { selectCurrency, selectUsersById } from "../../store/records/organizationSelectors";
 import { dayRangeText } from "../../utils/dateText";
 import { dotted } from "../../utils/dotted";
@@ -12,7 +13,6 @@ import Button from "../basics/Button";
 import SectionTitle from "../basics/SectionTitle";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
-import { byUrgency, goalFilters } from "./shelves";
 
 const PAGE_ROWS = 20;
 

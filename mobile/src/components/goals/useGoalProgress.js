@@ -1,11 +1,11 @@
 import { goalScoreText, STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
 import { goalProgress } from "@fieldpace/rules/goals/progress";
 import { useSelector } from "react-redux";
+import { STANDING_TONES } from "../../constants/goalLabels";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectOwnGoalActual } from "../../store/goals/goalSelectors";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
-import { STANDING_TONES } from "./standingTones";
 
 // The user's own goals are counted on the phone. Anyone else's come with their actual, once the server has them.
 export function useGoalProgress(goal) {

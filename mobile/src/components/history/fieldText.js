@@ -1,9 +1,9 @@
 import { STANDING_LABELS } from "@fieldpace/rules/goals/goalText";
 import { moneyText, numberText } from "@fieldpace/rules/money";
 import { OUTCOME_LABELS } from "../../constants/callOutcomes";
+import { METRIC_LABELS, REPEAT_LABELS } from "../../constants/goalLabels";
+import { TASK_STATUS_LABELS } from "../../constants/taskStatuses";
 import { dayText, durationText, momentText } from "../../utils/dateText";
-import { REPEAT_LABELS } from "../goals/repeatLabels";
-import { TASK_STATUS_LABELS } from "../tasks/taskText";
 
 // The fields of tasks, goals, prospects and sales that mean something to a reader, in the order that they are shown.
 export const FIELD_LABELS = {
@@ -36,11 +36,6 @@ export const FIELD_LABELS = {
 };
 
 const STATUS_LABELS = { ...TASK_STATUS_LABELS, ...STANDING_LABELS, active: "Active" };
-const METRIC_LABELS = {
-  activityCount: "Activity",
-  productionAmount: "Production",
-  productionCount: "Sales"
-};
 
 const asDay = (day, { today }) => dayText(day, today);
 const asMoney = (amount, { currency }) => moneyText(amount, currency);

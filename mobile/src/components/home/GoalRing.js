@@ -2,11 +2,11 @@ import { dayShareText, goalScoreText, goalValueText, STANDING_LABELS } from "@fi
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, Text, useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
+import { STANDING_TONES } from "../../constants/goalLabels";
 import { textStyles, tones } from "../../constants/theme";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import Touchable from "../basics/Touchable";
 import ProgressRing from "../charts/ProgressRing";
-import { STANDING_TONES } from "../goals/standingTones";
 
 const PADDING = 3;
 const DIGIT_WIDTH = 7;

@@ -1,6 +1,6 @@
 import { MAX_PAGE_ROWS } from "@fieldpace/rules/limits";
 import { useRecordList } from "../../hooks/useRecordList";
-import { todaysFilters } from "./todaysFilters";
+import { todaysFilters } from "../../store/tasks/todaysFilters";
 
 function useTasks(filter) {
   return { ...useRecordList("tasks", { ...filter, limit: MAX_PAGE_ROWS }), filter };

@@ -2,7 +2,7 @@ import { commitmentStanding } from "@fieldpace/rules/reports/commitments";
 import { useNavigation } from "@react-navigation/native";
 import { COMMITMENT_LABELS, commitmentDayText } from "../../utils/reportText";
 import Badge from "../basics/Badge";
-import FirstFew from "../reports/FirstFew";
+import FirstFew from "../layout/FirstFew";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 import TaskStatusIcon from "../tasks/TaskStatusIcon";

@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectCurrency, selectStagesById } from "../../store/records/organizationSelectors";
 import { dotted } from "../../utils/dotted";
+import FirstFew from "../layout/FirstFew";
 import StandingBadge from "../pipeline/StandingBadge";
-import FirstFew from "../reports/FirstFew";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 

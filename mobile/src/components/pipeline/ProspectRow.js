@@ -11,7 +11,7 @@ import { dotted } from "../../utils/dotted";
 import IconButton from "../basics/IconButton";
 import Touchable from "../basics/Touchable";
 import { useCall } from "../calls/useCall";
-import AmountLine from "./AmountLine";
+import AmountLine from "../rows/AmountLine";
 import StandingBadge from "./StandingBadge";
 
 function ProspectRow({ prospect, isReadOnly, showsOwner }) {

@@ -2,10 +2,10 @@ import { daysBetween, localDayOf } from "@fieldpace/rules/days";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectActivityTypesById } from "../../store/records/organizationSelectors";
+import { isOverdue } from "../../store/tasks/dueTimes";
 import { countText } from "../../utils/countText";
 import { nearDayText, timeText } from "../../utils/dateText";
 import Badge from "../basics/Badge";
-import { isOverdue } from "../tasks/taskText";
 
 // "Call today, 14:30", "Meeting Fri 15 Jan" or "Call overdue"
 function taskBadge(task, name, today) {

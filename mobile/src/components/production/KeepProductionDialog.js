@@ -1,11 +1,11 @@
 import { moneyText } from "@fieldpace/rules/money";
 import { useDispatch, useSelector } from "react-redux";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
+import { salesTotal } from "../../store/pipeline/sales";
 import { removeWin } from "../../store/pipeline/saleThunks";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import Button from "../basics/Button";
 import Dialog from "../dialogs/Dialog";
-import { salesTotal } from "./salesTotal";
 
 // Of sales that could not be read, only the win can be deleted, since its id follows from the prospect's.
 export default function KeepProductionDialog({ prospect, sales: { items, hasUnread }, onClose }) {

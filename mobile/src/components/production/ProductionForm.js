@@ -8,6 +8,7 @@ import { useEditor } from "../../hooks/useEditor";
 import { useRecord } from "../../hooks/useRecord";
 import { selectToday } from "../../store/clock/clockSlice";
 import { addRecord, editRecord } from "../../store/edits/editThunks";
+import { expectedSale } from "../../store/pipeline/sales";
 import { recordWin } from "../../store/pipeline/saleThunks";
 import { selectCurrency, selectStagesById } from "../../store/records/organizationSelectors";
 import { selectOwnerOfNewRecord } from "../../store/records/ownerSelectors";
@@ -19,7 +20,6 @@ import { useProspectSales } from "../prospect/useProspectRecords";
 import RecordActions from "../records/RecordActions";
 import RowGroup from "../rows/RowGroup";
 import ValueRow from "../rows/ValueRow";
-import { expectedSale } from "./expectedSale";
 import SaleFields from "./SaleFields";
 
 // True when the prospect is won and is known to have no sale. Its first sale is then its win, however it is entered.

@@ -4,9 +4,9 @@ import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
 import { selectRecord } from "../../store/records/recordSelectors";
 import { shortDayText } from "../../utils/dateText";
-import Card from "../basics/Card";
-import AmountLine from "../pipeline/AmountLine";
 import { dotted } from "../../utils/dotted";
+import Card from "../basics/Card";
+import AmountLine from "../rows/AmountLine";
 
 export default function SaleRow({ sale, isReadOnly, showsOwner, showsProspect = true }) {
   const navigation = useNavigation();

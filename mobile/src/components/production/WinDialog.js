@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from "react-redux";
 import { useDevice } from "../../hooks/useDevice";
 import { useEditor } from "../../hooks/useEditor";
 import { selectToday } from "../../store/clock/clockSlice";
+import { expectedSale } from "../../store/pipeline/sales";
 import { recordWin } from "../../store/pipeline/saleThunks";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import FormDialog from "../dialogs/FormDialog";
 import { showToast } from "../feedback/toasts";
-import { expectedSale } from "./expectedSale";
 import SaleFields from "./SaleFields";
 
 export default function WinDialog({ prospect, onClose }) {

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { OUTCOME_LABELS } from "../../constants/callOutcomes";
 import { tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { sortRecords } from "../../store/records/recordFilters";
 import { momentText } from "../../utils/dateText";
-import { OUTCOMES } from "../calls/outcomes";
 import { dotted } from "../../utils/dotted";
+import { OUTCOME_ICONS } from "../calls/outcomeIcons";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 import TaskRow from "../tasks/TaskRow";
@@ -22,7 +23,7 @@ function plannedThenPast(tasks) {
 function LoggedCallRow({ task, isReadOnly }) {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
-  const { label, icon: Icon } = OUTCOMES[task.outcome];
+  const Icon = OUTCOME_ICONS[task.outcome];
 
   return (
     <MenuRow
@@ -33,7 +34,7 @@ function LoggedCallRow({ task, isReadOnly }) {
         </View>
       }
       onPress={() => navigation.navigate("TaskDetail", { id: task.id, isReadOnly })}
-      title={label}
+      title={OUTCOME_LABELS[task.outcome]}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import { agentNameText, percentOf, shareText } from "../../utils/reportText";
 import DropdownChip from "../basics/DropdownChip";
-import FirstFew from "./FirstFew";
+import FirstFew from "../layout/FirstFew";
 import RankedBars from "./RankedBars";
 import ReportCard from "./ReportCard";
 

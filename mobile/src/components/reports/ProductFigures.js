@@ -2,7 +2,7 @@ import { briefMoneyText } from "@fieldpace/rules/money";
 import { useSelector } from "react-redux";
 import { selectCurrency } from "../../store/records/organizationSelectors";
 import { productTypeText } from "../../utils/reportText";
-import FirstFew from "./FirstFew";
+import FirstFew from "../layout/FirstFew";
 import RankedBars from "./RankedBars";
 import ReportCard from "./ReportCard";
 

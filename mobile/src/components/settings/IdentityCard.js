@@ -1,8 +1,8 @@
+import { ROLE_TEXTS } from "../../constants/roles";
 import Badge from "../basics/Badge";
 import InitialsAvatar from "../basics/InitialsAvatar";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
-import { ROLE_TEXTS } from "./roles";
 
 const DEACTIVATED = { label: "Deactivated", tone: "danger" };
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
+import { OUTCOME_LABELS } from "../../constants/callOutcomes";
 import { useRecord } from "../../hooks/useRecord";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectUsersById } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
 import { nearDayText } from "../../utils/dateText";
-import { OUTCOMES } from "../calls/outcomes";
 import RowGroup from "../rows/RowGroup";
 import ValueRow from "../rows/ValueRow";
 
@@ -26,7 +26,7 @@ export default function TaskFacts({ task, isReadOnly }) {
       <ValueRow label="Owner" value={nameOf(task.ownerId)} />
       {isAssigned && <ValueRow label="Created by" value={nameOf(task.createdBy)} />}
       {task.completedOn && <ValueRow label="Completed" value={nearDayText(task.completedOn, today)} />}
-      {task.outcome && <ValueRow label="Outcome" value={OUTCOMES[task.outcome].label} />}
+      {task.outcome && <ValueRow label="Outcome" value={OUTCOME_LABELS[task.outcome]} />}
       {goal && (
         <ValueRow
           label="Goal"

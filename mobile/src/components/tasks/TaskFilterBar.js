@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectUsers } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
+import { STATUS_OPTIONS, WHEN_OPTIONS } from "../../store/tasks/taskFilters";
 import { personOption } from "../../utils/options";
 import DropdownChip from "../basics/DropdownChip";
 import SegmentedSwitch from "../basics/SegmentedSwitch";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
 import FilterRow from "../layout/FilterRow";
 import PinnedBar from "../layout/PinnedBar";
-import { STATUS_OPTIONS, WHEN_OPTIONS } from "./taskFilters";
 
 const A_PERSON = "person";
 

@@ -1,13 +1,14 @@
 import { Text } from "react-native";
 import { useSelector } from "react-redux";
+import { TASK_STATUS_LABELS } from "../../constants/taskStatuses";
 import { textStyles } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectActivityTypesById } from "../../store/records/organizationSelectors";
+import { isOverdue } from "../../store/tasks/dueTimes";
 import { durationText, momentText } from "../../utils/dateText";
 import { dotted } from "../../utils/dotted";
 import Badge from "../basics/Badge";
 import SummaryCard from "../basics/SummaryCard";
-import { isOverdue, TASK_STATUS_LABELS } from "./taskText";
 
 const STATUS_TONES = { open: "info", done: "success", cancelled: "neutral" };
 

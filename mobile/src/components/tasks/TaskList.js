@@ -3,11 +3,11 @@ import { useSelector } from "react-redux";
 import { useRecordList } from "../../hooks/useRecordList";
 import { useSteadyValue } from "../../hooks/useSteadyValue";
 import { selectToday } from "../../store/clock/clockSlice";
+import { OVERDUE, taskLines } from "../../store/tasks/taskLines";
 import SectionTitle from "../basics/SectionTitle";
 import ListPage from "../layout/ListPage";
 import RowGroup from "../rows/RowGroup";
 import TallyRow from "./TallyRow";
-import { OVERDUE, taskLines } from "./taskLines";
 import TaskRow from "./TaskRow";
 
 const kindOf = (line) => line.kind;

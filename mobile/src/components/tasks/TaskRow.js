@@ -7,15 +7,16 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
+import { TASK_STATUS_LABELS } from "../../constants/taskStatuses";
 import { colors, sizes, spacing, surfaces, tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectViewer } from "../../store/records/organizationSelectors";
+import { isOverdue } from "../../store/tasks/dueTimes";
 import Badge from "../basics/Badge";
 import Touchable from "../basics/Touchable";
 import RowText from "../rows/RowText";
 import SwipeRow from "./SwipeRow";
 import TaskStatusIcon from "./TaskStatusIcon";
-import { isOverdue, TASK_STATUS_LABELS } from "./taskText";
 import { useTaskActions } from "./useTaskActions";
 import { useTaskSummary } from "./useTaskSummary";
 

@@ -4,9 +4,9 @@ import { useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
 import { selectRecord } from "../../store/records/recordSelectors";
+import { isOverdue } from "../../store/tasks/dueTimes";
 import { durationText, momentText, nearDayText, timeText } from "../../utils/dateText";
 import { dotted } from "../../utils/dotted";
-import { isOverdue } from "./taskText";
 
 function dueText(task, today, headingDay) {
   const day = localDayOf(task.dueAt);

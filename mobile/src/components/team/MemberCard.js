@@ -5,9 +5,9 @@ import { textStyles, tones } from "../../constants/theme";
 import { selectToday } from "../../store/clock/clockSlice";
 import Badge from "../basics/Badge";
 import Card from "../basics/Card";
-import PercentBar from "../reports/PercentBar";
-import PersonLine from "./PersonLine";
+import PercentBar from "../charts/PercentBar";
 import { lastActiveText, paceTone } from "./paceText";
+import PersonLine from "./PersonLine";
 
 // `person` is one row of the team overview.
 export default function MemberCard({ person }) {

@@ -1,8 +1,8 @@
 import { daysBetween, localDayOf } from "@fieldpace/rules/days";
+import { ROLE_TEXTS } from "../../constants/roles";
+import { sectionOf } from "../../store/reports/teamLines";
 import { countText } from "../../utils/countText";
 import { shortDayText, timeText, weekdayText } from "../../utils/dateText";
-import { ROLE_TEXTS } from "../settings/roles";
-import { sectionOf } from "./teamLines";
 
 // "09:42", "yesterday", "Friday" or "4 Dec"
 function recentTimeText(time, today) {

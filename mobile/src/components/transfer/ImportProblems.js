@@ -6,7 +6,7 @@ import { spacing, textStyles } from "../../constants/theme";
 import Badge from "../basics/Badge";
 import SectionTitle from "../basics/SectionTitle";
 import EmptyState from "../feedback/EmptyState";
-import FirstFew from "../reports/FirstFew";
+import FirstFew from "../layout/FirstFew";
 import RowGroup from "../rows/RowGroup";
 import SwitchRow from "../rows/SwitchRow";
 

@@ -12,8 +12,8 @@ import { dotted } from "../../utils/dotted";
 import SectionTitle from "../basics/SectionTitle";
 import EmptyState from "../feedback/EmptyState";
 import Notice from "../feedback/Notice";
-import AmountLine from "../pipeline/AmountLine";
-import FirstFew from "../reports/FirstFew";
+import FirstFew from "../layout/FirstFew";
+import AmountLine from "../rows/AmountLine";
 import RowGroup from "../rows/RowGroup";
 import { previewNotes } from "./previewNotes";
 

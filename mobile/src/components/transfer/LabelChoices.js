@@ -1,7 +1,7 @@
 import { countText } from "../../utils/countText";
 import { dotted } from "../../utils/dotted";
 import SectionTitle from "../basics/SectionTitle";
-import FirstFew from "../reports/FirstFew";
+import FirstFew from "../layout/FirstFew";
 import RowGroup from "../rows/RowGroup";
 import ChoiceRow from "./ChoiceRow";
 

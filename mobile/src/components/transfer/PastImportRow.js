@@ -9,9 +9,9 @@ import { undoImport } from "../../store/transfer/importThunks";
 import { countText } from "../../utils/countText";
 import { momentText } from "../../utils/dateText";
 import { dotted } from "../../utils/dotted";
-import ConfirmChangeDialog from "../admin/ConfirmChangeDialog";
 import Badge from "../basics/Badge";
 import Button from "../basics/Button";
+import ConfirmChangeDialog from "../dialogs/ConfirmChangeDialog";
 import MenuRow from "../rows/MenuRow";
 
 function UndoDialog({ past: { id, remaining, edited }, onClose }) {

@@ -5,7 +5,7 @@ import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import RowGroup from "../../components/rows/RowGroup";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
-import { useServerEditor } from "../../components/settings/useServerEditor";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveActivityType } from "../../store/accounts/adminThunks";
 import { selectActivityTypesById } from "../../store/records/organizationSelectors";
 

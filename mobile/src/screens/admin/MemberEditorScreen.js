@@ -7,7 +7,7 @@ import Notice from "../../components/feedback/Notice";
 import FormPage from "../../components/layout/FormPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import IdentityCard from "../../components/settings/IdentityCard";
-import { useServerEditor } from "../../components/settings/useServerEditor";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveMembership } from "../../store/accounts/adminThunks";
 import { selectTeams, selectUsersById } from "../../store/records/organizationSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";

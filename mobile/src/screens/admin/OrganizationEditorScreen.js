@@ -5,8 +5,8 @@ import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import CurrencyField from "../../components/settings/CurrencyField";
-import { useServerEditor } from "../../components/settings/useServerEditor";
 import { weekdayOptions } from "../../components/settings/weekdays";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveOrganization } from "../../store/accounts/adminThunks";
 import { selectOrganization } from "../../store/records/organizationSelectors";
 

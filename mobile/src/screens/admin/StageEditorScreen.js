@@ -1,13 +1,13 @@
 import { stageSchema } from "@fieldpace/rules/validation/organization";
 import { useSelector } from "react-redux";
-import { STAGE_KIND_OPTIONS } from "../../components/admin/stageKinds";
 import ChipsField from "../../components/forms/ChipsField";
 import SwitchField from "../../components/forms/SwitchField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import RowGroup from "../../components/rows/RowGroup";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
-import { useServerEditor } from "../../components/settings/useServerEditor";
+import { STAGE_KIND_OPTIONS } from "../../constants/stageKinds";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveStage } from "../../store/accounts/adminThunks";
 import { selectStagesById } from "../../store/records/organizationSelectors";
 

@@ -1,9 +1,9 @@
 import { useSelector } from "react-redux";
 import EntrySection from "../../components/admin/EntrySection";
-import { STAGE_KIND_OPTIONS } from "../../components/admin/stageKinds";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ScrollPage from "../../components/layout/ScrollPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
+import { STAGE_KIND_OPTIONS } from "../../constants/stageKinds";
 import { useRefresh } from "../../hooks/useRefresh";
 import { saveStage } from "../../store/accounts/adminThunks";
 import { selectStages } from "../../store/records/organizationSelectors";

@@ -14,10 +14,10 @@ import SwitchRow from "../../components/rows/SwitchRow";
 import { KIND_NAMES } from "../../constants/notificationKinds";
 import { textStyles } from "../../constants/theme";
 import { useDevice } from "../../hooks/useDevice";
+import { saveProfile } from "../../store/accounts/profileThunks";
 import { selectNotificationAccess } from "../../store/alerts/alertsSlice";
 import { requestNotificationAccess } from "../../store/alerts/alertThunks";
 import { selectMe } from "../../store/records/organizationSelectors";
-import { callServer } from "../../store/server/serverThunks";
 import { toggled } from "../../utils/toggled";
 import { createTurns } from "../../utils/turns";
 
@@ -39,7 +39,7 @@ function useMutedKinds(saved) {
     const mutedNotifications = toggled(muted, kind);
     setUnsaved(mutedNotifications);
     try {
-      await inTurn(() => dispatch(callServer({ method: "patch", url: "/me", data: { mutedNotifications } })));
+      await inTurn(() => dispatch(saveProfile({ mutedNotifications })));
     } catch (error) {
       showErrorToast(error.isUnreachable ? "Changing this needs a connection" : error.message);
     }

@@ -19,8 +19,8 @@ import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import IdentityCard from "../../components/settings/IdentityCard";
 import { useEditor } from "../../hooks/useEditor";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
+import { handOverWork } from "../../store/accounts/adminThunks";
 import { selectMe, selectOverseenUsers, selectUsersById } from "../../store/records/organizationSelectors";
-import { callServer } from "../../store/server/serverThunks";
 import { namedOption } from "../../utils/options";
 
 const GOAL_CHOICES = [
@@ -74,16 +74,16 @@ function NothingOpen({ leaver }) {
 }
 
 export default function HandoverScreen({ navigation, route }) {
+  const { userId } = route.params;
   const dispatch = useDispatch();
   const usersById = useSelector(selectUsersById);
-  const leaver = usersById[route.params.userId];
-  const url = `/users/${route.params.userId}/handover`;
-  const { data: counts, error, refresh } = useServerAnswer(url);
+  const leaver = usersById[userId];
+  const { data: counts, error, refresh } = useServerAnswer(`/users/${userId}/handover`);
 
   const form = useEditor({
     schema: handoverFields,
     defaultValues: { newOwnerId: null, goals: "archive" },
-    onSave: (data) => dispatch(callServer({ method: "post", url, data })),
+    onSave: (choices) => dispatch(handOverWork(userId, choices)),
     onSaved() {
       showToast(`Handed over to ${usersById[form.getValues("newOwnerId")].name}`);
       if (navigation.isFocused()) navigation.goBack();

@@ -10,7 +10,7 @@ import ListPage from "../../components/layout/ListPage";
 import PinnedBar from "../../components/layout/PinnedBar";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { removeRecord, restoreRecord } from "../../store/edits/editThunks";
-import { selectEditsSince } from "../../store/server/answerSelectors";
+import { selectStillDeleted } from "../../store/server/answerSelectors";
 import { RECORD_NOUNS } from "../../utils/recordLabel";
 
 const KINDS = [
@@ -20,14 +20,6 @@ const KINDS = [
   { value: "pipelineItems", label: "Prospects" },
   { value: "production", label: "Sales" }
 ];
-
-// A restore leaves the list at once, although the server may not hear of it until the phone is back online.
-function selectStillDeleted(state, { data, revision }) {
-  return (data?.items ?? []).filter(({ collection, id }) => {
-    const lastEdit = selectEditsSince(state, collection, revision).findLast((edit) => edit.id === id);
-    return !lastEdit || lastEdit.action === "remove";
-  });
-}
 
 export default function RecentlyDeletedScreen() {
   const dispatch = useDispatch();

@@ -5,13 +5,11 @@ import AnswerView from "../../components/feedback/AnswerView";
 import EmptySection from "../../components/feedback/EmptySection";
 import LoadingState from "../../components/feedback/LoadingState";
 import NoRunningGoals from "../../components/goals/NoRunningGoals";
-import { byUrgency, goalFilters } from "../../components/goals/shelves";
 import GoalRings from "../../components/home/GoalRings";
 import InviteStep from "../../components/home/InviteStep";
 import TeamGlance from "../../components/home/TeamGlance";
 import TodayCard from "../../components/home/TodayCard";
 import TodaysTasks from "../../components/home/TodaysTasks";
-import { trackGoal } from "../../components/home/trackGoal";
 import { useTodaysTasks } from "../../components/home/useTodaysTasks";
 import ScrollPage from "../../components/layout/ScrollPage";
 import TabPage from "../../components/layout/TabPage";
@@ -20,6 +18,8 @@ import { useRecordList } from "../../hooks/useRecordList";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { selectToday } from "../../store/clock/clockSlice";
+import { byUrgency, goalFilters } from "../../store/goals/shelves";
+import { trackGoal } from "../../store/goals/trackGoal";
 import { selectActivityTypes } from "../../store/records/organizationSelectors";
 
 function Scoreboard({ goals, dayTotals, today }) {

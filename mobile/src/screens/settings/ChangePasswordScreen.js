@@ -4,8 +4,8 @@ import PasswordField from "../../components/forms/PasswordField";
 import FormPage from "../../components/layout/FormPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import NewPasswordField from "../../components/settings/NewPasswordField";
-import { useServerEditor } from "../../components/settings/useServerEditor";
 import { textStyles } from "../../constants/theme";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { changePassword } from "../../store/accounts/profileThunks";
 
 export default function ChangePasswordScreen() {

@@ -4,8 +4,8 @@ import ChipsField from "../../components/forms/ChipsField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import ConnectionNotice from "../../components/settings/ConnectionNotice";
-import { useServerEditor } from "../../components/settings/useServerEditor";
 import { shortWeekdayOptions } from "../../components/settings/weekdays";
+import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveProfile } from "../../store/accounts/profileThunks";
 import { selectMe, selectOrganization } from "../../store/records/organizationSelectors";
 

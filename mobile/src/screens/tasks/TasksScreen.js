@@ -5,11 +5,11 @@ import { useSelector } from "react-redux";
 import EmptyState from "../../components/feedback/EmptyState";
 import TabPage from "../../components/layout/TabPage";
 import TaskFilterBar from "../../components/tasks/TaskFilterBar";
-import { taskListFilter } from "../../components/tasks/taskFilters";
 import TaskList from "../../components/tasks/TaskList";
 import { useViewedUser } from "../../hooks/useViewedUser";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectOrganization, selectViewer } from "../../store/records/organizationSelectors";
+import { taskListFilter } from "../../store/tasks/taskFilters";
 
 const EVERY_OPEN_TASK = { status: "open", when: null };
 

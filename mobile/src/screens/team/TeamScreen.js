@@ -8,11 +8,11 @@ import ListPage from "../../components/layout/ListPage";
 import LeaverCard from "../../components/team/LeaverCard";
 import MemberCard from "../../components/team/MemberCard";
 import NoLongerOverseen from "../../components/team/NoLongerOverseen";
-import { teamLines } from "../../components/team/teamLines";
 import TeamSummary from "../../components/team/TeamSummary";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
 import { selectOverseenUsers } from "../../store/records/organizationSelectors";
 import { selectTeamScopes } from "../../store/reports/scopeSelectors";
+import { teamLines } from "../../store/reports/teamLines";
 import { selectMyId } from "../../store/session/sessionSlice";
 
 const kindOf = (line) => line.kind;

@@ -40,6 +40,10 @@ export function issueResetCode(userId) {
   return callServer({ method: "post", url: `/users/${userId}/reset-code` });
 }
 
+export function handOverWork(userId, choices) {
+  return callServer({ method: "post", url: `/users/${userId}/handover`, data: choices });
+}
+
 export function addInvite(fields) {
   return callServer({ method: "post", url: "/invites", data: fields });
 }

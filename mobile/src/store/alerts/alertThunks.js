@@ -1,4 +1,4 @@
-import { phoneSettingChanged } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting } from "../phone/phoneSettingsSlice";
 import { notificationAccessRead } from "./alertsSlice";
 import { READ_SETTING, selectUnreportedReadIds } from "./inboxSelectors";
 
@@ -11,6 +11,6 @@ export function requestNotificationAccess() {
 export function markMessagesRead(ids) {
   return (dispatch, getState) => {
     const value = [...new Set([...selectUnreportedReadIds(getState()), ...ids])];
-    return dispatch(phoneSettingChanged({ name: READ_SETTING, value }));
+    return dispatch(savePhoneSetting(READ_SETTING, value));
   };
 }

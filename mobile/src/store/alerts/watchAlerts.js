@@ -5,7 +5,7 @@ import { createAlertSchedule } from "../../services/alerts/alertSchedule";
 import { allowForShortNotice, reminderTimesOf } from "../../services/alerts/shortNotice";
 import { selectToday } from "../clock/clockSlice";
 import { followStore } from "../phone/followStore";
-import { phoneSettingChanged, selectPhoneSetting } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting, selectPhoneSetting } from "../phone/phoneSettingsSlice";
 import { selectActivityTypes, selectMe } from "../records/organizationSelectors";
 import { selectHasLoaded, selectOwnRecords } from "../records/recordSelectors";
 import { planAlerts } from "./alertPlan";
@@ -30,8 +30,8 @@ function selectInputs(state) {
 export default function watchAlerts(store, { device, api }) {
   const { dispatch, getState } = store;
   const schedule = createAlertSchedule(device);
-  const saveRaisedIds = (value) => dispatch(phoneSettingChanged({ name: RAISED_SETTING, value }));
-  const saveReminderTimes = (value) => dispatch(phoneSettingChanged({ name: TIMES_SETTING, value }));
+  const saveRaisedIds = (value) => dispatch(savePhoneSetting(RAISED_SETTING, value));
+  const saveReminderTimes = (value) => dispatch(savePhoneSetting(TIMES_SETTING, value));
 
   async function raiseNewMessages(state) {
     const messages = selectUnread(state).filter(({ kind }) => RAISED_ON_SYNC.includes(kind));

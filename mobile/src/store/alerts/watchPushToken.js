@@ -1,5 +1,5 @@
 import { followStore } from "../phone/followStore";
-import { phoneSettingChanged, selectPhoneSetting } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting, selectPhoneSetting } from "../phone/phoneSettingsSlice";
 import { selectIsOffline } from "../sync/connectionSlice";
 import { selectNotificationAccess } from "./alertsSlice";
 
@@ -11,7 +11,7 @@ const selectCanRegister = (state) => selectNotificationAccess(state) === "grante
 // Registers this phone with the server's push gateway. A phone that has no token still gets everything by sync.
 export default function watchPushToken(store, { device, api }) {
   const registeredToken = () => selectPhoneSetting(store.getState(), TOKEN_SETTING);
-  const saveToken = (value) => store.dispatch(phoneSettingChanged({ name: TOKEN_SETTING, value }));
+  const saveToken = (value) => store.dispatch(savePhoneSetting(TOKEN_SETTING, value));
 
   function unregister(pushToken, options) {
     return api.call({ method: "delete", url: `/devices/${encodeURIComponent(pushToken)}`, ...options });

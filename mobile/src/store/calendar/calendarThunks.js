@@ -1,5 +1,5 @@
 import { readCalendars } from "../../services/calendar/calendarChoice";
-import { phoneSettingChanged } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting } from "../phone/phoneSettingsSlice";
 import { CALENDAR_SETTING, selectCalendarAccess } from "./calendarSelectors";
 import { calendarsRead } from "./calendarSlice";
 
@@ -24,5 +24,5 @@ export function requestCalendarAccess() {
 }
 
 export function chooseCalendar(calendarId) {
-  return phoneSettingChanged({ name: CALENDAR_SETTING, value: calendarId });
+  return savePhoneSetting(CALENDAR_SETTING, calendarId);
 }

@@ -1,5 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { phoneSettingChanged, selectPhoneSetting } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting, selectPhoneSetting } from "../phone/phoneSettingsSlice";
 import { selectMyId } from "../session/sessionSlice";
 
 const OFFSET_SETTING = "clockOffsetMs";
@@ -34,7 +34,6 @@ export function correctClock({ sentAt, serverTime }) {
   return (dispatch, getState, { device }) => {
     const known = selectClockOffset(getState());
     const offset = Math.min(Math.max(known, serverTime - device.now()), serverTime - sentAt);
-    if (offset !== known && selectMyId(getState()))
-      dispatch(phoneSettingChanged({ name: OFFSET_SETTING, value: offset }));
+    if (offset !== known && selectMyId(getState())) dispatch(savePhoneSetting(OFFSET_SETTING, offset));
   };
 }

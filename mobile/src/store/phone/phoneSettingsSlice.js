@@ -20,7 +20,7 @@ export const { selectPhoneSetting } = phoneSettingsSlice.selectors;
 export default phoneSettingsSlice;
 
 // Changes the store at once, and resolves when the value is stored.
-export function phoneSettingChanged({ name, value }) {
+export function savePhoneSetting(name, value) {
   return (dispatch, getState, { session }) => {
     dispatch(phoneSettingsSlice.actions.settingSet({ name, value }));
     return session.storage.saveSetting(name, value);

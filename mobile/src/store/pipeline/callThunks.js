@@ -2,7 +2,7 @@ import { localDayOf } from "@fieldpace/rules/days";
 import { callLink } from "@fieldpace/rules/pipeline/contact";
 import { readClock } from "../clock/clockSlice";
 import { addRecord, editRecord, removeRecord } from "../edits/editThunks";
-import { phoneSettingChanged, selectPhoneSetting } from "../phone/phoneSettingsSlice";
+import { savePhoneSetting, selectPhoneSetting } from "../phone/phoneSettingsSlice";
 import { selectActivityTypes, selectActivityTypesById } from "../records/organizationSelectors";
 import { sortRecords } from "../records/recordFilters";
 import { undoTaskStatus } from "../tasks/taskThunks";
@@ -18,7 +18,7 @@ export function selectCallToLog(state) {
 }
 
 export function setCallToLog(call) {
-  return phoneSettingChanged({ name: CALL_SETTING, value: call });
+  return savePhoneSetting(CALL_SETTING, call);
 }
 
 // Resolves with false when the phone did not dial: it has no dialler, or the user answered iOS's question with Cancel.

@@ -45,3 +45,11 @@ export const selectAnsweredRecord = createSelector(
     return edits.length > 0 ? layEdits(edits, () => latest.record).get(id) : latest.record;
   }
 );
+
+// A restore leaves the list at once, although the server may not hear of it until the phone is back online.
+export function selectStillDeleted(state, { data, revision }) {
+  return (data?.items ?? []).filter(({ collection, id }) => {
+    const lastEdit = selectEditsSince(state, collection, revision).findLast((edit) => edit.id === id);
+    return !lastEdit || lastEdit.action === "remove";
+  });
+}

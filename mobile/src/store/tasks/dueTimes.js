@@ -7,9 +7,8 @@ import { selectMe, selectOrganization } from "../records/organizationSelectors";
 
 const USUAL_HOUR = 9;
 
-function firstWorkdayOfWeekAfter(day, weekStart, workdays) {
-  const { from, to } = periodAround(addDays(day, 7), "week", weekStart);
-  return eachDay(from, to).find((each) => workdays.includes(weekdayOf(each))) ?? from;
+export function firstWorkdayFrom(day, workdays) {
+  return eachDay(day, addDays(day, 6)).find((each) => workdays.includes(weekdayOf(each))) ?? day;
 }
 
 // Today, tomorrow and next week, as options. On the eve of next week's first workday, "Next week" is a week later.
@@ -17,7 +16,7 @@ export const selectQuickDueDays = createSelector(
   [selectToday, selectOrganization, selectMe],
   (today, { weekStart }, { workdays }) => {
     const tomorrow = addDays(today, 1);
-    const nextWeek = firstWorkdayOfWeekAfter(today, weekStart, workdays);
+    const nextWeek = firstWorkdayFrom(periodAround(addDays(today, 7), "week", weekStart).from, workdays);
 
     return [
       { value: today, label: "Today" },
@@ -41,4 +40,9 @@ export function suggestDueTime(day, dueAt) {
     const nextHour = dayjs(now).hour() + 1;
     return nextHour < 24 ? localTimeOn(day, nextHour) : localTimeOn(day, 23, 59);
   };
+}
+
+// A task is late once its day is over, not its minute: until then it belongs with today's work.
+export function isOverdue(task, today) {
+  return task.status === "open" && Boolean(task.dueAt) && localDayOf(task.dueAt) < today;
 }

@@ -1,11 +1,11 @@
 import { countedNoun } from "@fieldpace/rules/goals/goalText";
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
+import { REPEAT_LABELS } from "../../../constants/goalLabels";
 import { selectActivityTypes, selectUsersById } from "../../../store/records/organizationSelectors";
 import { selectMyId } from "../../../store/session/sessionSlice";
 import RowGroup from "../../rows/RowGroup";
 import ValueRow from "../../rows/ValueRow";
-import { REPEAT_LABELS } from "../repeatLabels";
 
 function whatCounts(goal, activityTypes) {
   if (goal.metric === "productionAmount") return "The amount of every sale";

@@ -1,5 +1,7 @@
+import { GOAL_METRICS } from "@fieldpace/rules/validation/goal";
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
+import { METRIC_LABELS } from "../../../constants/goalLabels";
 import { selectActivityTypes } from "../../../store/records/organizationSelectors";
 import { offeredOptions } from "../../../utils/options";
 import ChipsField from "../../forms/ChipsField";
@@ -7,11 +9,12 @@ import MoneyField from "../../forms/MoneyField";
 import WholeNumberField from "../../forms/WholeNumberField";
 import { suggestedTitle } from "./suggestedTitle";
 
-const METRICS = [
-  { value: "activityCount", label: "Activity", hint: "Counts completed tasks and logged activity" },
-  { value: "productionAmount", label: "Production", hint: "Adds up the amounts of recorded sales" },
-  { value: "productionCount", label: "Sales", hint: "Counts recorded sales, whatever their amount" }
-];
+const METRIC_OPTIONS = GOAL_METRICS.map((metric) => ({ value: metric, label: METRIC_LABELS[metric] }));
+const METRIC_HINTS = {
+  activityCount: "Counts completed tasks and logged activity",
+  productionAmount: "Adds up the amounts of recorded sales",
+  productionCount: "Counts recorded sales, whatever their amount"
+};
 const ANY_TYPE = { value: null, label: "Any activity" };
 
 export default function MeasureFields({ form }) {
@@ -36,11 +39,11 @@ export default function MeasureFields({ form }) {
     <>
       <ChipsField
         form={form}
-        hint={METRICS.find((option) => option.value === metric).hint}
+        hint={METRIC_HINTS[metric]}
         label="Measure"
         name="metric"
         onChange={onMetric}
-        options={METRICS}
+        options={METRIC_OPTIONS}
       />
       {metric === "activityCount" && (
         <ChipsField

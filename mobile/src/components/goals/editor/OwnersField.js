@@ -1,37 +1,32 @@
+import { groupRows } from "@fieldpace/rules/rows";
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
-import { selectOverseenUsers, selectTeams } from "../../../store/records/organizationSelectors";
+import { selectTeams } from "../../../store/records/organizationSelectors";
+import { selectAgentsToReview } from "../../../store/reports/oneOnOneSelectors";
 import { selectMyId } from "../../../store/session/sessionSlice";
+import { namedOption } from "../../../utils/options";
 import ChipRow from "../../basics/ChipRow";
-import FieldFrame from "../../forms/parts/FieldFrame";
 import OwnerField from "../../forms/OwnerField";
+import FieldFrame from "../../forms/parts/FieldFrame";
 import RowGroup from "../../rows/RowGroup";
 
 function groupsOf(myId, agents, teams) {
-  const group = (value, label, members) => ({ value, label, ids: members.map((member) => member.id) });
-  const hasMembers = ({ ids }) => ids.length > 0;
-  const byTeam = teams
-    .map((team) =>
-      group(
-        team.id,
-        team.name,
-        agents.filter((agent) => agent.teamId === team.id)
-      )
-    )
-    .filter(hasMembers);
-
-  return [
+  const idsOf = (users) => users.map((user) => user.id);
+  const agentsByTeam = groupRows(agents, "teamId");
+  const teamGroups = teams.map((team) => ({ ...namedOption(team), ids: idsOf(agentsByTeam.get(team.id) ?? []) }));
+  const groups = [
     { value: "me", label: "Just me", ids: [myId] },
-    group("agents", "All agents", agents),
-    ...byTeam.filter(({ ids }) => ids.length < agents.length)
-  ].filter(hasMembers);
+    { value: "agents", label: "All agents", ids: idsOf(agents) },
+    ...teamGroups.filter(({ ids }) => ids.length < agents.length)
+  ];
+  return groups.filter(({ ids }) => ids.length > 0);
 }
 
 // For a new goal. A whole team takes one tap, and the row below picks people one by one.
 export default function OwnersField({ form }) {
   const myId = useSelector(selectMyId);
   const teams = useSelector(selectTeams);
-  const agents = useSelector(selectOverseenUsers).filter((user) => user.active && user.role === "agent");
+  const agents = useSelector(selectAgentsToReview);
   const ownerIds = useWatch({ control: form.control, name: "owners" });
 
   const groups = groupsOf(myId, agents, teams);

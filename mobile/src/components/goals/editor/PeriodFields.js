@@ -2,14 +2,14 @@ import { periodAround, shiftPeriod, unitOf } from "@fieldpace/rules/periods";
 import { GOAL_REPEATS } from "@fieldpace/rules/validation/goal";
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
+import { REPEAT_LABELS } from "../../../constants/goalLabels";
 import { selectToday } from "../../../store/clock/clockSlice";
 import { selectOrganization } from "../../../store/records/organizationSelectors";
 import ChipRow from "../../basics/ChipRow";
 import ChipsField from "../../forms/ChipsField";
 import DateField from "../../forms/DateField";
-import FieldFrame from "../../forms/parts/FieldFrame";
 import FieldRow from "../../forms/FieldRow";
-import { REPEAT_LABELS } from "../repeatLabels";
+import FieldFrame from "../../forms/parts/FieldFrame";
 
 const REPEATS = [
   { value: null, label: "Never" },

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { shallowEqual, useDispatch } from "react-redux";
-import { useEditor } from "../../hooks/useEditor";
-import { showToast } from "../feedback/toasts";
+import { showToast } from "../components/feedback/toasts";
+import { useEditor } from "./useEditor";
 
 // An editor screen that saves straight to the server and then closes. `save` makes the thunk. Unless the record is
 // new it gets only what was changed, so that it cannot undo what another admin did while the form was open.

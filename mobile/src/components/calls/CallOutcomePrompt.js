@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { OUTCOME_LABELS } from "../../constants/callOutcomes";
 import { useDevice } from "../../hooks/useDevice";
 import { logCall, selectCallToLog, setCallToLog, undoLoggedCall } from "../../store/pipeline/callThunks";
 import Button from "../basics/Button";
-import BookingDialog from "../calls/BookingDialog";
-import FollowUpDialog from "../calls/FollowUpDialog";
-import { OUTCOMES } from "../calls/outcomes";
 import Dialog from "../dialogs/Dialog";
 import { showToast } from "../feedback/toasts";
+import BookingDialog from "./BookingDialog";
+import FollowUpDialog from "./FollowUpDialog";
+import { OUTCOME_ICONS } from "./outcomeIcons";
 
 // The question goes up as soon as the dialler opens, and so is waiting on return. It does not listen for the return
 // itself, which never comes when the call runs beside the app, in a split screen or a small banner.
@@ -53,8 +54,14 @@ export default function CallOutcomePrompt() {
     <>
       {isAsking && (
         <Dialog message={call.prospect.prospectName} onClose={onDismiss} title="How did the call go?">
-          {Object.entries(OUTCOMES).map(([outcome, { label, icon }]) => (
-            <Button key={outcome} icon={icon} label={label} onPress={() => onAnswer(outcome)} variant="option" />
+          {Object.entries(OUTCOME_LABELS).map(([outcome, label]) => (
+            <Button
+              key={outcome}
+              icon={OUTCOME_ICONS[outcome]}
+              label={label}
+              onPress={() => onAnswer(outcome)}
+              variant="option"
+            />
           ))}
           <Button label="I didn't call" onPress={() => dispatch(setCallToLog(null))} variant="quiet" />
         </Dialog>

@@ -2,7 +2,7 @@ import { actsFor } from "@fieldpace/rules/access";
 import { addDays, localTimeOn } from "@fieldpace/rules/days";
 import { periodAround } from "@fieldpace/rules/periods";
 import { TASK_STATUSES } from "@fieldpace/rules/validation/task";
-import { TASK_STATUS_LABELS } from "./taskText";
+import { TASK_STATUS_LABELS } from "../../constants/taskStatuses";
 
 // The Tasks tab's choices are { ownerId, status, when }. A null stands for everyone, any status and any date.
 

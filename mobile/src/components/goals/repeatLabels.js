@@ -1,1 +1,0 @@
-export const REPEAT_LABELS = { week: "Weekly", month: "Monthly", quarter: "Quarterly" };

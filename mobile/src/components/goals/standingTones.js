@@ -1,8 +1,0 @@
-export const STANDING_TONES = {
-  upcoming: "neutral",
-  onPace: "success",
-  behind: "warning",
-  achieved: "info",
-  missed: "danger",
-  archived: "neutral"
-};

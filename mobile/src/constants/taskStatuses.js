@@ -1,0 +1,1 @@
+export const TASK_STATUS_LABELS = { open: "Open", done: "Done", cancelled: "Cancelled" };
