@@ -45,7 +45,12 @@ export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
 
   return (
     <>
-      <SectionTitle note={plan.length > 0 && `${done.length} of ${plan.length} done`} title="Today's tasks" />
+      <SectionTitle
+        actionLabel={plan.length === 0 && !isReadOnly && "Add task"}
+        note={plan.length > 0 && `${done.length} of ${plan.length} done`}
+        onAction={() => navigation.navigate("TaskEditor", {})}
+        title="Today's tasks"
+      />
       {overdue.items.length + plan.length === 0 && (
         <EmptySection list={planned} message="Nothing is planned for today." />
       )}

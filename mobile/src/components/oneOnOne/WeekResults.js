@@ -33,7 +33,11 @@ export default function WeekResults({ goals, sheet: { calls, callsPerMeeting, pr
           tone={ratioTone(callsPerMeeting)}
           value={callsPerMeeting.own ?? NO_FIGURE}
         />
-        <FigureTile label="Production" note={countText(production.count, "sale")} value={totalText} />
+        <FigureTile
+          label="Production"
+          note={production.count > 0 && countText(production.count, "sale")}
+          value={totalText}
+        />
       </Columns>
       <Text style={textStyles.meta}>{callCountsText(calls)}</Text>
     </Card>

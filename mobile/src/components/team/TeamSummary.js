@@ -1,4 +1,3 @@
-import { IDLE_AFTER_WORKDAYS } from "@fieldpace/rules/reports/attention";
 import { sumOf } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
@@ -17,13 +16,13 @@ import { teamPaceText } from "./paceText";
 function detailsText(agents) {
   const idleCount = agents.filter((agent) => agent.isIdle).length;
   const withGoals = agents.filter((agent) => agent.goalCount > 0);
-  if (withGoals.length === 0) return "A goal gives each agent a number for the day, and shows who is on pace";
+  if (withGoals.length === 0) return "A goal gives each agent a number for the day";
 
   const aimlessCount = agents.length - withGoals.length;
   return dotted(
     withGoals.length > 0 && `Goals ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}% done on average`,
-    idleCount > 0 && `${idleCount} inactive for ${IDLE_AFTER_WORKDAYS}+ workdays`,
-    aimlessCount > 0 && `${aimlessCount} with no running goal`
+    idleCount > 0 && `${idleCount} inactive`,
+    aimlessCount > 0 && `${aimlessCount} with no goal`
   );
 }
 

@@ -12,6 +12,7 @@ import FilterRow from "../../components/layout/FilterRow";
 import ScrollPage from "../../components/layout/ScrollPage";
 import MenuRow from "../../components/rows/MenuRow";
 import RowGroup from "../../components/rows/RowGroup";
+import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import PastExportRow from "../../components/transfer/PastExportRow";
 import PastSection, { PAST_PAGE } from "../../components/transfer/PastSection";
 import { colors, textStyles } from "../../constants/theme";
@@ -59,6 +60,7 @@ export default function ExportDataScreen() {
 
   return (
     <ScrollPage {...useRefresh(pastExports.refresh)}>
+      <ConnectionNotice message="Exporting needs a connection." />
       <FilterRow>
         {scopes.length > 1 && (
           <DropdownChip onChange={setScopeValue} options={scopes} title="Whose" value={scope.value} />

@@ -84,7 +84,7 @@ export default function ImportProspectsScreen({ navigation }) {
   const isUndone = pastImports.data?.items.some(({ id, undoneAt }) => id === result?.id && undoneAt);
   return (
     <ScrollPage {...refresh}>
-      <ConnectionNotice />
+      <ConnectionNotice message="Importing needs a connection." />
       {result && !isUndone ? (
         <Success count={result.imported} onOpenPipeline={onOpenPipeline} onPick={onPick} />
       ) : (

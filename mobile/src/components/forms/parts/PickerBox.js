@@ -12,7 +12,9 @@ export default function PickerBox({ label, text, placeholder = "Choose", icon: I
         onPress={onPress}
         style={[surfaces.input, styles.box, isDark && styles.darkBox, error && styles.refused]}
       >
-        <Text style={[styles.text, isDark && styles.darkText, !text && styles.placeholder]}>{text ?? placeholder}</Text>
+        <Text numberOfLines={2} style={[styles.text, isDark && styles.darkText, !text && styles.placeholder]}>
+          {text ?? placeholder}
+        </Text>
         <Icon color={isDark ? colors.onNightMuted : colors.secondary} size={17} />
       </Touchable>
     </FieldFrame>
