@@ -1,14 +1,13 @@
-const lastWriterByOrgId = new Map();
+const lastTurnByOrgId = new Map();
 
 // The counter's lock alone would order the writers, but each would hold a connection while it waited, and one long
-// import would leave none for reads.
-async function inTurn(orgId, work) {
-  const result = (lastWriterByOrgId.get(orgId) ?? Promise.resolve()).then(work);
-  const finished = Promise.allSettled([result]);
-  lastWriterByOrgId.set(orgId, finished);
-  await finished;
-  if (lastWriterByOrgId.get(orgId) === finished) lastWriterByOrgId.delete(orgId);
-  return result;
+// import would leave none for reads. Gives the function that ends the turn.
+async function waitForTurn(orgId) {
+  const previousTurn = lastTurnByOrgId.get(orgId);
+  let endTurn;
+  lastTurnByOrgId.set(orgId, new Promise((resolve) => (endTurn = resolve)));
+  await previousTurn;
+  return endTurn;
 }
 
 // Most writes change one row, so taking the lock also reserves one value, which spares them a second statement.
@@ -28,14 +27,19 @@ async function lockCounter(trx, orgId) {
  *
  * `work` must not call this function again, since the inner call would wait for the outer one.
  */
-export function writeInOrganization(db, orgId, work) {
-  return inTurn(orgId, () =>
-    db.transaction(async (trx) => {
+export async function writeInOrganization(db, orgId, work) {
+  const endTurn = await waitForTurn(orgId);
+  try {
+    return await db.transaction(async (trx) => {
       const reserved = await lockCounter(trx, orgId);
       let value = reserved - 1;
       const result = await work(trx, () => ++value);
       if (value !== reserved) await trx("sync_counters").where({ orgId }).update({ value });
+      // While this commit waits for the disk, the next writer can get as far as the lock.
+      endTurn();
       return result;
-    })
-  );
+    });
+  } finally {
+    endTurn();
+  }
 }

@@ -30,3 +30,16 @@ test("a write that fails gives its turn and its counter values to the next", asy
   await assert.rejects(failing, /Failed/);
   assert.equal(await next, before + 1);
 });
+
+test("each of many waiting writes sees what the one before it wrote", async () => {
+  const addLetter = () =>
+    writeInOrganization(db, agent.orgId, async (trx) => {
+      const { name } = await trx("users").where({ id: agent.id }).first("name");
+      await trx("users").where({ id: agent.id }).update("name", `${name}x`);
+      return name;
+    });
+
+  const names = await Promise.all(Array.from({ length: 20 }, addLetter));
+
+  assert.equal(names.at(-1), agent.name + "x".repeat(19));
+});

@@ -9,16 +9,16 @@ function goalsWithOwners(db) {
 
 // The goals whose stored status no longer fits the facts, each with the status that does.
 // Each completed task runs this under the lock, and planning it takes longer than running it.
-export function findOutdatedStatuses(db, { ids, orgId, ownerIds, days }, now) {
+export async function findOutdatedStatuses(db, { ids, orgId, ownerIds, days }, now) {
   const query = goalsWithOwners(db)
-    .select("goals.id", "goals.ownerId", "goals.title", db.raw(`${GOAL_STATUS_SQL} as status`, { now }))
-    .whereRaw(`goals.status <> ${GOAL_STATUS_SQL}`, { now });
+    .select("goals.id", "goals.ownerId", "goals.title", { storedStatus: "goals.status" })
+    .select(db.raw(`${GOAL_STATUS_SQL} as status`, { now }));
 
   if (ids) query.whereRaw("goals.id = any(?)", [ids]);
   if (orgId) query.where("users.orgId", orgId);
   if (ownerIds) query.whereRaw(`goals."ownerId" = any(${opaqueList("uuid")})`, [ownerIds]);
   if (days) query.whereRaw(`goals."startDate" <= any(${DAYS}) and goals."endDate" >= any(${DAYS})`, { days });
-  return prepared(query);
+  return (await prepared(query)).filter((goal) => goal.status !== goal.storedStatus);
 }
 
 export async function saveGoalStatus(db, id, status, seq) {
