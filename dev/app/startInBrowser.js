@@ -12,8 +12,9 @@ async function start() {
   registerRootComponent(createApp({ apiUrl, device: browserDevice }).App);
 }
 
-// A phone draws no focus ring, and the browser's would hide a field's own border.
-document.head.insertAdjacentHTML("beforeend", "<style>input:focus, textarea:focus { outline: none }</style>");
+// A phone draws no focus ring over a field's own border, and never squeezes an icon.
+const AS_ON_A_PHONE = "input:focus, textarea:focus { outline: none } svg { flex-shrink: 0 }";
+document.head.insertAdjacentHTML("beforeend", `<style>${AS_ON_A_PHONE}</style>`);
 
 // Imported, CanvasKit would break the phone's bundles, which hold this file too. ../server/expo.js puts it in public/.
 const script = document.createElement("script");

@@ -70,6 +70,7 @@ export async function openPhonePage(browser, { apiPort, timeZone, ...size }) {
     tap: (name, { index } = {}) => control(name, index).click(),
     longPress: (name, { index } = {}) => control(name, index).click({ delay: LONG_PRESS_MS }),
     type: (label, text) => named(label).and(page.locator("input, textarea")).fill(text),
+    goBack: () => control(/(Go|,) back$/).click(),
     see: (name) => named(name).first().waitFor(),
 
     async scrollTo(name) {

@@ -19,11 +19,11 @@ function publishCanvasKit() {
 }
 
 // Runs Expo's command line on the dev entry.
-export function spawnExpo(args, env) {
+export function spawnExpo(args, { env, stdio = "inherit" } = {}) {
   publishCanvasKit();
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: DEV_FOLDER,
-    stdio: "inherit",
+    stdio,
     env: { ...process.env, ...EXPO_ENV, ...env }
   });
 }

@@ -55,7 +55,8 @@ await runCommand(async () => {
   const api = await startApi(await prepareDatabase());
   console.log(welcome(api.port));
 
-  const expo = spawnExpo(["start", "--dev-client", "--port", PREVIEW_PORT], { EXPO_PUBLIC_DEV_API_PORT: api.port });
+  const env = { EXPO_PUBLIC_DEV_API_PORT: api.port };
+  const expo = spawnExpo(["start", "--dev-client", "--port", PREVIEW_PORT], { env });
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => expo.kill(signal));
   [process.exitCode] = await once(expo, "exit");
   await api.stop();

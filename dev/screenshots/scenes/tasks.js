@@ -35,7 +35,11 @@ export default [
   { name: "done", as: "agent", show: tapping("Tasks", "Status: Open", "Done") },
   { name: "recount", as: "agent", show: tapping("Tasks", "Status: Open", "Done", /calls logged/) },
   { name: "everyone", as: "agent", show: tapping("Tasks", "Everyone") },
-  { name: "colleague-detail", as: "agent", show: tapping("Tasks", "Everyone", /^Owen Gallagher/) },
+  {
+    name: "colleague-detail",
+    as: "agent",
+    show: tapping("Tasks", "Everyone", /^(Ben Sorensen|Owen Gallagher|Theo Lindgren)/)
+  },
   { name: "person", as: "manager", show: tapping("Tasks", "Person…") },
   { name: "quick-menu", as: "agent", show: tapping("Add") },
   {
