@@ -34,5 +34,6 @@ export function localDayOf(time) {
 }
 
 export function localTimeOn(day, hour = 0, minute = 0) {
-  return dayjs(day).hour(hour).minute(minute).toISOString();
+  const [year, month, date] = day.split("-").map(Number);
+  return new Date(year, month - 1, date, hour, minute).toISOString();
 }
