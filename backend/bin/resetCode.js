@@ -2,7 +2,7 @@ import { RESET_CODE_MINUTES } from "@fieldpace/rules/codes";
 import { emailField } from "@fieldpace/rules/validation/fields";
 import { withDatabase } from "../src/config/database.js";
 import { readDatabaseUrl } from "../src/config/settings.js";
-import { issueResetCodeAsOperator } from "../src/service/accounts/passwordService.js";
+import { issueResetCodeAsOperator } from "../src/service/accounts/resetCodeService.js";
 import { runCommand } from "./runCommand.js";
 
 // For a sole admin who has forgotten their password, and so has nobody to ask in the app.

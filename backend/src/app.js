@@ -2,17 +2,10 @@ import compression from "compression";
 import express from "express";
 import helmet from "helmet";
 import authController from "./controller/accounts/authController.js";
-import meController from "./controller/accounts/meController.js";
 import errorHandler from "./controller/errorHandler.js";
-import goalRoutes from "./controller/goals/goalRoutes.js";
 import healthController from "./controller/healthController.js";
-import notificationRoutes from "./controller/notifications/notificationRoutes.js";
-import organizationRoutes from "./controller/organization/organizationRoutes.js";
-import pipelineRoutes from "./controller/pipeline/pipelineRoutes.js";
-import recordRoutes from "./controller/records/recordRoutes.js";
-import reportRoutes from "./controller/reports/reportRoutes.js";
 import requestLog from "./controller/requestLog.js";
-import transferRoutes from "./controller/transfer/transferRoutes.js";
+import signedInRoutes from "./controller/signedInRoutes.js";
 import requireSignIn from "./security/requireSignIn.js";
 import { invalid, notFound } from "./service/errors.js";
 
@@ -42,20 +35,8 @@ export function createApi(context) {
   app.set("trust proxy", context.settings.trustProxy);
   app.set("etag", false);
   app.use(requestLog(context), ownHeaders(context), helmet(), compression(), express.json({ limit: "256kb" }));
-
   app.use(healthController(context), authController(context));
-
-  // Everything below needs a signed-in, active user.
-  app.use(requireSignIn(context), requireReadChanges);
-  app.use(recordRoutes(context));
-  app.use(goalRoutes(context));
-  app.use(pipelineRoutes(context));
-  app.use(reportRoutes(context));
-  app.use(notificationRoutes(context));
-  app.use(transferRoutes(context));
-  app.use(meController(context));
-  app.use(organizationRoutes(context));
-
+  app.use(requireSignIn(context), requireReadChanges, signedInRoutes(context));
   app.use(unknownRoute, errorHandler(context));
   return app;
 }

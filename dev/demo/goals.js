@@ -2,6 +2,7 @@ import { daysBetween } from "@fieldpace/rules/days";
 import { actualOf, goalGains } from "@fieldpace/rules/goals/actual";
 import { buildDayTotals } from "@fieldpace/rules/goals/dayTotals";
 import { statusOf } from "@fieldpace/rules/goals/progress";
+import { comparePlain } from "@fieldpace/rules/order";
 import { periodAround, shiftPeriod } from "@fieldpace/rules/periods";
 import { GOAL_DEFAULTS } from "@fieldpace/rules/validation/goal";
 
@@ -72,7 +73,7 @@ export function addGoals(firm, book, { goals }) {
 
   // The oldest go, but never one that is running or still to come.
   rows.goals = rows.goals
-    .sort((a, b) => b.endDate.localeCompare(a.endDate))
+    .sort((a, b) => comparePlain(b.endDate, a.endDate))
     .filter((goal, index) => index < goals || goal.endDate >= firm.timeline.today);
   linkPlannedTasks(firm, rows);
 }

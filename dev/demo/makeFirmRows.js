@@ -1,3 +1,4 @@
+import { comparePlain } from "@fieldpace/rules/order";
 import { openBook } from "./book.js";
 import { addDailyWork } from "./dailyWork.js";
 import { addGoals } from "./goals.js";
@@ -23,7 +24,7 @@ function divide(total, weights) {
 
 // In a real firm's tables the agents' rows lie mixed, in the order of writing. Grouped, they would flatter a benchmark.
 function inOrderOf(timeField, rows) {
-  return rows.sort((a, b) => (a[timeField] > b[timeField]) - (a[timeField] < b[timeField]));
+  return rows.sort((a, b) => comparePlain(a[timeField], b[timeField]));
 }
 
 // Gives the firm's people and lists, and `tables`: all its rows by table, in an order that satisfies the foreign keys.

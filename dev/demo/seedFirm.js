@@ -1,20 +1,18 @@
 import { insertSyncCounter } from "@fieldpace/backend/src/repository/organization/organizationRepository.js";
+import { insertRows } from "@fieldpace/backend/src/repository/records/recordRepository.js";
 import { hashPassword } from "@fieldpace/backend/src/security/passwords.js";
 import { DEMO_PASSWORD } from "./logins.js";
 import { makeFirmRows } from "./makeFirmRows.js";
 
 // Totals for the whole firm. `days` is how far back its history goes.
-export const DEMO_SIZE = { agents: 9, days: 183, tasks: 30_000, prospects: 540, sales: 260, goals: 630 };
+const DEMO_SIZE = { agents: 9, days: 183, tasks: 30_000, prospects: 540, sales: 260, goals: 630 };
 
 const ROWS_AN_INSERT = 5000;
 const UNSYNCED_TABLES = ["goal_series", "activity_log"];
 
-async function insertRows(trx, table, rows) {
+async function insertInBatches(trx, table, rows) {
   for (let start = 0; start < rows.length; start += ROWS_AN_INSERT) {
-    const columns = Object.keys(rows[0]);
-    const batch = JSON.stringify(rows.slice(start, start + ROWS_AN_INSERT));
-    const bindings = [table, columns, columns, table, batch];
-    await trx.raw("insert into ?? (??) select ?? from json_populate_recordset(null::??, ?)", bindings);
+    await insertRows(trx, table, rows.slice(start, start + ROWS_AN_INSERT));
   }
 }
 
@@ -34,7 +32,7 @@ export async function seedFirm(db, options = {}) {
     let seq = 0;
     for (const [table, rows] of Object.entries(tables)) {
       if (!UNSYNCED_TABLES.includes(table)) rows.forEach((row) => (row.seq = ++seq));
-      await insertRows(trx, table, rows);
+      await insertInBatches(trx, table, rows);
     }
     await insertSyncCounter(trx, firm.organization.id, seq);
   });

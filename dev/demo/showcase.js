@@ -6,8 +6,9 @@ export function addShowcase({ timeline }, book) {
 
   function addProspect(daysAgo, details, moves = {}) {
     const prospect = book.addProspect(on(-daysAgo, 9), { company: "", email: "", notes: "", ...details });
-    for (const [stage, movedDaysAgo] of Object.entries(moves))
+    for (const [stage, movedDaysAgo] of Object.entries(moves)) {
       book.moveProspect(prospect, stage, on(-movedDaysAgo, 11));
+    }
     return prospect;
   }
 

@@ -7,12 +7,16 @@ export function isLeader(user) {
   return user.role === "manager" || user.role === "admin";
 }
 
+export function managesTeam(user, teamId, teams) {
+  return teams.some((team) => team.id === teamId && team.managerIds.includes(user.id));
+}
+
 // An admin oversees everyone. A manager oversees the agents whose team lists that manager.
 export function oversees(leader, user, teams) {
   if (leader.id === user.id) return false;
   if (leader.role === "admin") return true;
   if (leader.role !== "manager" || user.role !== "agent") return false;
-  return teams.some((team) => team.id === user.teamId && team.managerIds.includes(leader.id));
+  return managesTeam(leader, user.teamId, teams);
 }
 
 // Whether the viewer sees all of this owner's records, and may create and edit them.

@@ -1,3 +1,5 @@
+import { managesTeam } from "./access.js";
+
 // Invite codes and password reset codes.
 
 export const CODE_LENGTH = 8;
@@ -15,5 +17,5 @@ export function inviteStatus(invite, time) {
 export function canInvite(user, { role, teamId }, teams) {
   if (user.role === "admin") return true;
   if (user.role !== "manager" || role !== "agent") return false;
-  return teams.some((team) => team.id === teamId && team.managerIds.includes(user.id));
+  return managesTeam(user, teamId, teams);
 }

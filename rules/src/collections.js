@@ -4,6 +4,8 @@ export const SHARED_COLLECTIONS = ["organizations", "users", "teams", "activityT
 // A phone holds only its user's rows of these.
 export const OWNED_COLLECTIONS = ["tasks", "goals", "pipelineItems", "stageChanges", "production", "notifications"];
 
+export const EDITABLE_COLLECTIONS = ["tasks", "goals", "pipelineItems", "production"];
+
 export const COLLECTION_PATHS = {
   tasks: "/tasks",
   goals: "/goals",

@@ -73,6 +73,10 @@ export async function withDatabase(databaseUrl, work) {
   }
 }
 
+export async function pingDatabase(db) {
+  await db.raw("select 1");
+}
+
 // True when the same request may well succeed a little later.
 export function isDatabaseOutage(error) {
   if (error instanceof pg.DatabaseError) return error.severity === "FATAL" || OUTAGE_STATES.test(error.code);

@@ -1,9 +1,9 @@
 import { createSecretKey } from "node:crypto";
 import express from "express";
-import { z } from "zod";
+import * as z from "zod";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
-const SECRET_RULE = "must be 32 characters or more; make one with: openssl rand -base64 48";
+const SECRET_MESSAGE = "must be 32 characters or more; make one with: openssl rand -base64 48";
 
 function wholeNumber(min, max) {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -27,7 +27,7 @@ const databaseVariables = z.object({
 });
 
 const serverVariables = databaseVariables.extend({
-  TOKEN_SECRET: z.string(SECRET_RULE).min(32, SECRET_RULE),
+  TOKEN_SECRET: z.string(SECRET_MESSAGE).min(32, SECRET_MESSAGE),
   HOST: z.string().optional(),
   PORT: wholeNumber(0, 65535).default(3000),
   TRUST_PROXY: z

@@ -1,5 +1,5 @@
 import { isDatabaseOutage } from "../config/database.js";
-import { ApiError, invalid } from "../service/errors.js";
+import { ApiError, invalid, tooLarge } from "../service/errors.js";
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
@@ -10,9 +10,7 @@ function sizeText(bytes) {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error.type === "entity.too.large") {
-    return new ApiError(413, "tooLarge", `That is too large: the limit is ${sizeText(error.limit)}`);
-  }
+  if (error.type === "entity.too.large") return tooLarge(`That is too large: the limit is ${sizeText(error.limit)}`);
   // The messages of Express and its body parser quote the request, so they are not passed on.
   if (error.type === "entity.parse.failed") return invalid({ body: "The body is not a valid JSON object" });
   if (error.status >= 400 && error.status < 500) {

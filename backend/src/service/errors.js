@@ -8,6 +8,16 @@ export class ApiError extends Error {
     this.code = code;
     this.extra = extra;
   }
+
+  // These two carry an error where its class cannot go: into the database, or to another process.
+  toData() {
+    const { status, code, message, extra } = this;
+    return { status, code, message, extra };
+  }
+
+  static fromData({ status, code, message, extra }) {
+    return new ApiError(status, code, message, extra);
+  }
 }
 
 export function invalid(fields) {
@@ -24,6 +34,10 @@ export function forbidden(message = "You are not allowed to do that") {
 
 export function notFound(message = "Not found") {
   return new ApiError(404, "notFound", message);
+}
+
+export function tooLarge(message) {
+  return new ApiError(413, "tooLarge", message);
 }
 
 export function parseInput(schema, input = {}) {

@@ -52,7 +52,7 @@ POST /production/:id/restore       200    404      404     200       404       2
 
 GET /reports                       200    403      403     200       403       200    403        403       401
 GET /team-overview                 403    403      403     200       403       200    404        403       401
-GET /users/:userId/one-on-one      403    403      403     200       403       200    403        403       401
+GET /users/:id/one-on-one          403    403      403     200       403       200    403        403       401
 GET /users/:id/handover            403    403      403     200       403       200    404        403       401
 POST /users/:id/handover           403    403      403     200       403       200    404        403       401
 

@@ -1,7 +1,7 @@
+import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/collections";
 import { NOTIFICATION_KINDS } from "@fieldpace/rules/notifications";
 import { GOAL_METRICS, GOAL_REPEATS, GOAL_STATUSES } from "@fieldpace/rules/validation/goal";
 import { ROLES, STAGE_KINDS } from "@fieldpace/rules/validation/organization";
-import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/validation/records";
 import { CALL_OUTCOMES, TASK_STATUSES } from "@fieldpace/rules/validation/task";
 import { EXPORT_TABLES } from "../../src/service/transfer/exportTables.js";
 import { PRIVATE_WORD } from "./scene.js";

@@ -66,7 +66,7 @@ export const SAMPLE_REQUESTS = {
 
   "GET /reports": ({ owner }) => ({ query: { scope: `user:${owner.id}`, from: "2027-01-01", to: "2027-01-31" } }),
   "GET /team-overview": ({ team }) => ({ query: { scope: `team:${team.id}` } }),
-  "GET /users/:userId/one-on-one": ({ owner }) => ({ id: owner.id }),
+  "GET /users/:id/one-on-one": ({ owner }) => ({ id: owner.id }),
   "GET /users/:id/handover": ({ owner }) => ({ id: owner.id }),
   // A teammate leaves, since the owner must keep their records for the other requests.
   "POST /users/:id/handover": async ({ addUser, team, owner }) => {

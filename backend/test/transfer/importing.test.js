@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { importQuery } from "@fieldpace/rules/validation/transfer";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { importProspects } from "../../src/service/transfer/importService.js";
 import { bodyOf } from "../support/firm.js";
 import { addProspect, itemsOf, logOf, newKey, pull, withFirm } from "../support/recordsApi.js";
-import { importProspects } from "../../src/service/transfer/importService.js";
 import { namesOf, sendImport, sendPreview } from "./importCalls.js";
 import { workbook } from "./reading.js";
 
@@ -107,9 +108,9 @@ test("an import that fails at its last row leaves nothing behind", async (t) => 
   await api.db.raw(`alter table pipeline_items add constraint fault check ("prospectName" <> 'Prospect 600')`);
   t.after(() => api.db.raw("alter table pipeline_items drop constraint fault"));
   const names = Array.from({ length: 601 }, (_, index) => `Prospect ${index}`);
-  const bytes = Buffer.from(["Name", ...names].join("\n"));
+  const file = { bytes: Buffer.from(["Name", ...names].join("\n")), choices: importQuery.parse({}) };
 
-  await assert.rejects(importProspects(api.context, { ...agent, overseenIds: [] }, { bytes }), /"fault"/);
+  await assert.rejects(importProspects(api.context, { ...agent, overseenIds: [] }, undefined, file), /"fault"/);
 
   assert.deepEqual(await namesOf(agent), []);
 });

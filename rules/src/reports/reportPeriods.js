@@ -16,8 +16,9 @@ export function comparedPeriod(period, today) {
 // Cuts a period into the days, weeks or months of its trend. The first and the last may be partial.
 export function trendSteps({ from, to }, weekStart) {
   const length = daysBetween(from, to) + 1;
-  if (length <= MOST_DAYS_BY_DAY)
+  if (length <= MOST_DAYS_BY_DAY) {
     return { unit: "day", steps: eachDay(from, to).map((day) => ({ from: day, to: day })) };
+  }
 
   const unit = length <= MOST_DAYS_BY_WEEK ? "week" : "month";
   const steps = [];

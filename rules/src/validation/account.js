@@ -1,10 +1,8 @@
 import * as z from "zod";
 import { MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from "../limits.js";
 import { NOTIFICATION_KINDS } from "../notifications.js";
-import { emailField, requiredText } from "./fields.js";
+import { emailField, isStorable, requiredText, UNSTORABLE_MESSAGE } from "./fields.js";
 import { currencyField, organizationNameField, weekdayField } from "./organization.js";
-
-const UNENCODABLE = /[\0\ud800-\udfff]/u;
 
 function utf8Length(text) {
   return encodeURIComponent(text).replace(/%../g, "x").length;
@@ -19,7 +17,7 @@ function passwordText(missingMessage) {
   return z
     .string(missingMessage)
     .min(1, missingMessage)
-    .refine((text) => !UNENCODABLE.test(text), { error: "Remove the character that cannot be saved", abort: true })
+    .refine(isStorable, { error: UNSTORABLE_MESSAGE, abort: true })
     .refine(
       (text) => utf8Length(text) <= MAX_PASSWORD_BYTES,
       `Use at most ${MAX_PASSWORD_BYTES} bytes (an accented letter or emoji takes several)`

@@ -7,6 +7,13 @@ import { isPeriodTooLong } from "../periods.js";
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const OUT_OF_RANGE = "Choose a date between 1970 and 2199";
 
+export const UNSTORABLE_MESSAGE = "Remove the character that cannot be saved";
+export const ENDS_TOO_SOON_MESSAGE = "The end date must be on or after the start date";
+
+export function isStorable(text) {
+  return !UNSTORABLE.test(text);
+}
+
 function isInRange(dayOrTime) {
   return dayOrTime >= "1970" && dayOrTime < "2200";
 }
@@ -21,7 +28,7 @@ export function optionalText(maxLength = MAX_TITLE_LENGTH, missingMessage = "Ent
     .string(missingMessage)
     .trim()
     .refine((text) => fitsIn(text, maxLength), `Use at most ${numberText(maxLength)} characters`)
-    .refine((text) => !UNSTORABLE.test(text), "Remove the character that cannot be saved");
+    .refine(isStorable, UNSTORABLE_MESSAGE);
 }
 
 export function requiredText(missingMessage) {
@@ -75,6 +82,6 @@ export function typedAmountField(currency, { whenEmpty } = {}) {
 
 // The message for a period's last day, or null.
 export function periodError(from, to) {
-  if (to < from) return "The end date must be on or after the start date";
+  if (to < from) return ENDS_TOO_SOON_MESSAGE;
   return isPeriodTooLong({ from, to }) ? `A period can be at most ${MAX_PERIOD_YEARS} years` : null;
 }

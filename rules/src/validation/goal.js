@@ -80,4 +80,4 @@ export const goalListQuery = listQuery.extend({
   status: z.enum(GOAL_STATUSES, "Give active, achieved, missed or archived").optional()
 });
 
-export const dayTotalsQuery = z.object({ id: idField(), from: dayField.optional(), to: dayField.optional() });
+export const dayTotalsQuery = z.object({ from: dayField.optional(), to: dayField.optional() });

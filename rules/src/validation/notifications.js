@@ -2,9 +2,9 @@ import * as z from "zod";
 import { MAX_PAGE_ROWS } from "../limits.js";
 import { idField } from "./fields.js";
 
-const TOKEN_RULE = "Give a push token of at most 1,024 ASCII characters, without spaces";
+const TOKEN_MESSAGE = "Give a push token of at most 1,024 ASCII characters, without spaces";
 
-export const pushTokenSchema = z.object({ pushToken: z.string(TOKEN_RULE).regex(/^[!-~]{1,1024}$/, TOKEN_RULE) });
+export const pushTokenSchema = z.object({ pushToken: z.string(TOKEN_MESSAGE).regex(/^[!-~]{1,1024}$/, TOKEN_MESSAGE) });
 
 export const deviceSchema = pushTokenSchema.extend({ platform: z.enum(["ios", "android"], "Choose ios or android") });
 

@@ -6,16 +6,16 @@ import { flagField, idField, requiredText } from "./fields.js";
 export const ROLES = ["agent", "manager", "admin"];
 export const STAGE_KINDS = ["open", "won", "lost"];
 
-const WEEKDAY_RULE = "Choose a day from 0 (Sunday) to 6 (Saturday)";
-const ORDER_RULE = "Give a position, counted from 0";
+const WEEKDAY_MESSAGE = "Choose a day from 0 (Sunday) to 6 (Saturday)";
+const ORDER_MESSAGE = "Give a position, counted from 0";
 
 export const organizationNameField = requiredText("Enter your organization's name");
 export const currencyField = z.enum(Object.keys(CURRENCIES), "Choose a currency from the list");
-export const weekdayField = z.int(WEEKDAY_RULE).min(0, WEEKDAY_RULE).max(6, WEEKDAY_RULE);
+export const weekdayField = z.int(WEEKDAY_MESSAGE).min(0, WEEKDAY_MESSAGE).max(6, WEEKDAY_MESSAGE);
 
 const roleField = z.enum(ROLES, "Choose agent, manager or admin");
 const teamIdField = idField("Choose a team").nullable();
-const orderField = z.int(ORDER_RULE).min(0, ORDER_RULE);
+const orderField = z.int(ORDER_MESSAGE).min(0, ORDER_MESSAGE);
 
 export const organizationSchema = z
   .object({ name: organizationNameField, currency: currencyField, weekStart: weekdayField })

@@ -1,9 +1,10 @@
 import * as z from "zod";
+import { EDITABLE_COLLECTIONS } from "../collections.js";
 import { MAX_PAGE_ROWS, MAX_SYNC_ROWS } from "../limits.js";
 import { numberText } from "../money.js";
 import { idField, timeField } from "./fields.js";
 
-export const EDITABLE_COLLECTIONS = ["tasks", "goals", "pipelineItems", "production"];
+export const AFTER_MESSAGE = "Give the next value of the page before";
 
 const DEFAULT_PAGE_ROWS = 100;
 const SCOPE = /^(me|team|(user|team):[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
@@ -18,9 +19,11 @@ export const scopeField = z.string(SCOPE_MESSAGE).toLowerCase().regex(SCOPE, SCO
 
 export const queryFlagField = z.stringbool("Give true or false");
 
+export const idParams = z.object({ id: idField() });
+
 export const pageQuery = z.object({
   limit: limitField(MAX_PAGE_ROWS).default(DEFAULT_PAGE_ROWS),
-  after: z.string("Give the next value of the page before").optional()
+  after: z.string(AFTER_MESSAGE).optional()
 });
 
 export const listQuery = pageQuery.extend({ ownerId: idField().optional(), scope: scopeField.optional() });

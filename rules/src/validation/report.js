@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { dayField, idField, periodError } from "./fields.js";
+import { dayField, periodError } from "./fields.js";
 import { scopeField } from "./records.js";
 
 function checkPeriod({ from, to }, context) {
@@ -14,5 +14,3 @@ export const reportPeriodSchema = periodFields.superRefine(checkPeriod);
 export const reportQuery = periodFields.extend({ scope: scopeField.default("me") }).superRefine(checkPeriod);
 
 export const teamOverviewQuery = z.object({ scope: scopeField.default("team") });
-
-export const oneOnOneParams = z.object({ userId: idField() });

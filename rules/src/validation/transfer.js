@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { IMPORT_FIELDS } from "../importMapping.js";
-import { dayField, idField, optionalText } from "./fields.js";
+import { dayField, ENDS_TOO_SOON_MESSAGE, idField, optionalText } from "./fields.js";
 import { queryFlagField, scopeField } from "./records.js";
 
 const MAX_FILE_NAME_LENGTH = 255;
@@ -47,7 +47,4 @@ export const importQuery = z.object({
 
 export const exportQuery = z
   .object({ scope: scopeField.optional(), from: dayField.optional(), to: dayField.optional() })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ["to"],
-    error: "The end date must be on or after the start date"
-  });
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ["to"], error: ENDS_TOO_SOON_MESSAGE });

@@ -1,4 +1,3 @@
-import { Router } from "express";
 import {
   foundingSchema,
   joiningSchema,
@@ -6,11 +5,13 @@ import {
   resetCodeSchema,
   signInSchema
 } from "@fieldpace/rules/validation/account";
-import { signInWithPassword, signInWithResetCode } from "../../service/accounts/passwordService.js";
+import { Router } from "express";
+import { signInWithPassword } from "../../service/accounts/passwordService.js";
+import { signInWithResetCode } from "../../service/accounts/resetCodeService.js";
 import { signUp } from "../../service/accounts/signUpService.js";
 import { closeSignIn, rotateTokens } from "../../service/accounts/tokenService.js";
 import { invalid, parseInput } from "../../service/errors.js";
-import { keyOf } from "../editKey.js";
+import { keyOf } from "../requestParts.js";
 
 function parseSignUp(body = {}) {
   if (body.inviteCode && body.organizationName) {

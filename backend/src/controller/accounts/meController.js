@@ -1,9 +1,9 @@
-import { Router } from "express";
 import { passwordChangeSchema, profileSchema } from "@fieldpace/rules/validation/account";
+import { Router } from "express";
 import { changePassword } from "../../service/accounts/passwordService.js";
 import { editProfile, readProfile } from "../../service/accounts/profileService.js";
 import { parseInput } from "../../service/errors.js";
-import { keyOf } from "../editKey.js";
+import { keyOf } from "../requestParts.js";
 
 export default function meController(context) {
   const router = Router();

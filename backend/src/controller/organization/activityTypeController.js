@@ -1,13 +1,13 @@
-import { Router } from "express";
 import { activityTypeSchema } from "@fieldpace/rules/validation/organization";
+import { Router } from "express";
 import { parseInput } from "../../service/errors.js";
 import {
   addActivityType,
   editActivityType,
   listActivityTypes
 } from "../../service/organization/activityTypeService.js";
-import { keyOf } from "../editKey.js";
-import { pageOfList, parseNewEntry, pathId } from "./requests.js";
+import { keyOf, pathId } from "../requestParts.js";
+import { pageOfList, parseNewEntry } from "./listRequests.js";
 
 const changesSchema = activityTypeSchema.partial();
 

@@ -1,10 +1,10 @@
-import { Router } from "express";
 import { joiningSchema } from "@fieldpace/rules/validation/account";
 import { inviteSchema } from "@fieldpace/rules/validation/organization";
+import { Router } from "express";
 import { parseInput } from "../../service/errors.js";
 import { addInvite, listInvites, revokeInvite } from "../../service/organization/inviteService.js";
-import { keyOf } from "../editKey.js";
-import { pageOfList, parseNewEntry } from "./requests.js";
+import { keyOf } from "../requestParts.js";
+import { pageOfList, parseNewEntry } from "./listRequests.js";
 
 const pathSchema = joiningSchema.pick({ inviteCode: true });
 

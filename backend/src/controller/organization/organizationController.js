@@ -1,8 +1,8 @@
-import { Router } from "express";
 import { organizationSchema } from "@fieldpace/rules/validation/organization";
+import { Router } from "express";
 import { parseInput } from "../../service/errors.js";
 import { editOrganization, readOrganization } from "../../service/organization/organizationService.js";
-import { keyOf } from "../editKey.js";
+import { keyOf } from "../requestParts.js";
 
 export default function organizationController(context) {
   const router = Router();

@@ -1,9 +1,9 @@
-import { Router } from "express";
 import { stageSchema } from "@fieldpace/rules/validation/organization";
+import { Router } from "express";
 import { parseInput } from "../../service/errors.js";
 import { addStage, editStage, listStages } from "../../service/organization/stageService.js";
-import { keyOf } from "../editKey.js";
-import { pageOfList, parseNewEntry, pathId } from "./requests.js";
+import { keyOf, pathId } from "../requestParts.js";
+import { pageOfList, parseNewEntry } from "./listRequests.js";
 
 const changesSchema = stageSchema.partial();
 

@@ -1,9 +1,9 @@
-import { Router } from "express";
 import { teamSchema } from "@fieldpace/rules/validation/organization";
+import { Router } from "express";
 import { parseInput } from "../../service/errors.js";
 import { addTeam, editTeam, listTeams } from "../../service/organization/teamService.js";
-import { keyOf } from "../editKey.js";
-import { pageOfList, parseNewEntry, pathId } from "./requests.js";
+import { keyOf, pathId } from "../requestParts.js";
+import { pageOfList, parseNewEntry } from "./listRequests.js";
 
 const changesSchema = teamSchema.partial();
 

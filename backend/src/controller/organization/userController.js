@@ -1,10 +1,10 @@
-import { Router } from "express";
 import { membershipSchema } from "@fieldpace/rules/validation/organization";
-import { issueResetCodeAsAdmin } from "../../service/accounts/passwordService.js";
+import { Router } from "express";
+import { issueResetCodeAsAdmin } from "../../service/accounts/resetCodeService.js";
 import { parseInput } from "../../service/errors.js";
 import { editMembership, listMembers } from "../../service/organization/membershipService.js";
-import { keyOf } from "../editKey.js";
-import { pageOfList, pathId } from "./requests.js";
+import { keyOf, pathId } from "../requestParts.js";
+import { pageOfList } from "./listRequests.js";
 
 export default function userController(context) {
   const router = Router();

@@ -1,4 +1,5 @@
 import { USER_FIELDS } from "../../dto/organizationFields.js";
+import { ownersDayOf } from "../ownersDaySql.js";
 
 export function findUser(db, where) {
   return db("users").where(where).first(USER_FIELDS);
@@ -30,4 +31,15 @@ export async function updateUser(db, id, changes) {
 
 export function findTimeZoneNames(db) {
   return db("pg_timezone_names").pluck("name");
+}
+
+export function findTeamMemberIds(db, team) {
+  return db("users").where({ orgId: team.orgId, teamId: team.id }).pluck("id");
+}
+
+export async function findOwnersDay(db, ownerId, time) {
+  const { day } = await db("users")
+    .where({ id: ownerId })
+    .first(db.raw(`${ownersDayOf("?::timestamptz")} as day`, [time]));
+  return day;
 }

@@ -1,3 +1,5 @@
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
+
 // The twins of rules/goals, as expressions over a row of "goals". A property test holds the two together.
 
 const PRODUCTION_OF_GOAL = `
@@ -26,10 +28,7 @@ export const GOAL_ACTUAL_SQL = `
     )
   end`;
 
-// The next two need the owner joined as "users", and a :now binding.
-
-export const OWNERS_TODAY_SQL = `(cast(:now as timestamptz) at time zone users."timeZone")::date`;
-
+// This needs the owner joined as "users", and a :now binding.
 export const GOAL_STATUS_SQL = `
   case
     when goals.status = 'archived' then 'archived'

@@ -1,5 +1,6 @@
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
 import { opaqueList, prepared } from "../prepared.js";
-import { GOAL_STATUS_SQL, OWNERS_TODAY_SQL } from "./goalSql.js";
+import { GOAL_STATUS_SQL } from "./goalSql.js";
 
 const DAYS = opaqueList("date", ":days");
 

@@ -1,4 +1,4 @@
-import { OWNERS_TODAY_SQL } from "./goalSql.js";
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
 
 // A series is due for another period once its latest has started. It rests while its owner is deactivated.
 function dueSeries(db, now) {

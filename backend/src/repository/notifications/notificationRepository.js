@@ -7,7 +7,7 @@ export async function insertNotification(trx, notification) {
   await trx("notifications").insert(notification).onConflict("id").ignore();
 }
 
-export function findInboxPage(db, ownerId, page) {
+export function readInbox(db, ownerId, page) {
   return readPage(db("notifications").where({ ownerId }).select(RECORD_FIELDS.notifications), NEWEST_FIRST, page);
 }
 

@@ -1,7 +1,7 @@
 import { QUIET_AFTER_DAYS } from "@fieldpace/rules/pipeline/nextStep";
 import { FIELD_BREAK } from "@fieldpace/rules/search";
 import { RECORD_FIELDS } from "../../dto/recordFields.js";
-import { OWNERS_TODAY_SQL } from "../goals/goalSql.js";
+import { OWNERS_TODAY_SQL, ownersDayOf } from "../ownersDaySql.js";
 import { readPage } from "../records/paging.js";
 
 // The twins of rules/pipeline/nextStep. Only the owner's tasks count, since those are all that their phone holds.
@@ -11,8 +11,6 @@ const OWNERS_TASKS = `
   where tasks."pipelineItemId" = prospects.id and tasks."ownerId" = prospects."ownerId" and tasks."deletedAt" is null`;
 
 const OPEN_TASKS = `${OWNERS_TASKS} and tasks.status = 'open'`;
-
-const ownersDayOf = (time) => `(${time} at time zone users."timeZone")::date`;
 
 const NEXT_TASK = `(
   select json_build_object('id', id, 'title', title, 'activityTypeId', "activityTypeId", 'dueAt', "dueAt")
@@ -80,7 +78,7 @@ export function findStageTotals(db, filter) {
 }
 
 export function quietProspectsOf(db, ownerId, now) {
-  return listedProspects(db, { ownerIds: [ownerId], attention: "quiet", now })
-    .select(db.raw(`${OWNERS_TODAY_SQL} - ${LAST_CONTACT_ON} as "quietDays"`, { now }))
-    .orderBy([{ column: "quietDays", order: "desc" }, "prospects.id"]);
+  return listedProspects(db, { ownerIds: [ownerId], attention: "quiet", now }).select(
+    db.raw(`${OWNERS_TODAY_SQL} - ${LAST_CONTACT_ON} as "quietDays"`, { now })
+  );
 }

@@ -31,7 +31,3 @@ export function updateRows(db, table, columns, rows) {
 export function runTogether(db, first, second) {
   return db.raw("with first as (?) ?", [first, second]);
 }
-
-export function findTeamMemberIds(db, team) {
-  return db("users").where({ orgId: team.orgId, teamId: team.id }).pluck("id");
-}

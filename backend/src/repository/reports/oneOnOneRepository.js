@@ -1,4 +1,4 @@
-import { OWNERS_TODAY_SQL } from "../goals/goalSql.js";
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
 import { quietProspectsOf } from "../pipeline/prospectListRepository.js";
 
 // A whole import goes quiet on the same day, and nobody reviews thousands.
@@ -46,7 +46,7 @@ export async function findCommitments(db, userId, from) {
 
 // How many there are, and those that have been quiet the longest.
 export async function findQuietProspects(db, userId, now) {
-  const quiet = () => db.from(quietProspectsOf(db, userId, now).clearOrder().as("quiet"));
+  const quiet = () => db.from(quietProspectsOf(db, userId, now).as("quiet"));
   const { count } = await quiet().count().first();
   const items = await quiet()
     .select("id", "prospectName", "stageId", "expectedValue", "quietDays")

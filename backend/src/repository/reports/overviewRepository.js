@@ -1,4 +1,5 @@
-import { GOAL_ACTUAL_SQL, OWNERS_TODAY_SQL } from "../goals/goalSql.js";
+import { GOAL_ACTUAL_SQL } from "../goals/goalSql.js";
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
 
 const RUNNING_GOALS = `
   select target, "startDate", "endDate", status, ${GOAL_ACTUAL_SQL} as actual

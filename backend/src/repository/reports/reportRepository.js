@@ -1,4 +1,5 @@
-import { GOAL_ACTUAL_SQL, OWNERS_TODAY_SQL } from "../goals/goalSql.js";
+import { GOAL_ACTUAL_SQL } from "../goals/goalSql.js";
+import { OWNERS_TODAY_SQL } from "../ownersDaySql.js";
 import { CONVERSION_SQL } from "./conversionSql.js";
 
 // The period starts and ends at midnight in each person's own zone.

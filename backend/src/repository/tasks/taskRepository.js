@@ -42,10 +42,3 @@ export function readTasks(db, { reader, actedForIds, ownerIds }, filter) {
 
   return readPage(query, orderOf(filter), filter);
 }
-
-export async function findOwnersDay(db, ownerId, time) {
-  const { day } = await db("users")
-    .where({ id: ownerId })
-    .first(db.raw(`(?::timestamptz at time zone "timeZone")::date as day`, [time]));
-  return day;
-}

@@ -4,10 +4,10 @@ import { findUser, insertUser } from "../../repository/accounts/userRepository.j
 import { findInvite, markInviteUsed } from "../../repository/organization/inviteRepository.js";
 import { saveActivityType, saveStage } from "../../repository/organization/listRepository.js";
 import { insertOrganization, insertSyncCounter } from "../../repository/organization/organizationRepository.js";
-import { writeInOrganization } from "../../repository/orgWrite.js";
 import { FailedAttempt, limitAttempts } from "../../security/attemptLimits.js";
 import { hashPassword } from "../../security/passwords.js";
 import { addManagerToTeam } from "../organization/teamService.js";
+import { writeAsServer } from "../records/writes.js";
 import { signInWithPassword } from "./passwordService.js";
 import { rememberKey, writeAccountOnce } from "./repeatedWrites.js";
 import { requireKnownTimeZone } from "./timeZones.js";
@@ -37,7 +37,7 @@ function emailTaken() {
 
 async function requireOpenInvite(db, { code, email }, time) {
   const invite = await findInvite(db, { code });
-  if (invite && inviteStatus(invite, time.toISOString()) === "open") return invite;
+  if (invite && inviteStatus(invite, time) === "open") return invite;
 
   // Someone whose sign-up went through, but whose answer was lost, needs to hear that they have an account.
   const wasUsedByThem = invite?.usedBy && (await findUser(db, { id: invite.usedBy, email }));
@@ -77,12 +77,13 @@ function foundOrganization(context, key, account, { organizationName, currency }
 }
 
 function joinOrganization(context, key, account, { orgId, code }) {
-  return writeInOrganization(context.db, orgId, async (trx, nextSeq) => {
+  return writeAsServer(context, orgId, async (write) => {
+    const { trx, nextSeq, now } = write;
     // Read again under the lock: of two sign-ups racing for one code, only one finds it open.
-    const { role, teamId } = await requireOpenInvite(trx, { code, email: account.email }, context.now());
+    const { role, teamId } = await requireOpenInvite(trx, { code, email: account.email }, now);
     const user = await addUser(trx, { ...account, orgId, role, teamId, seq: nextSeq() });
     await markInviteUsed(trx, code, user.id);
-    if (teamId && role !== "agent") await addManagerToTeam(trx, nextSeq, user);
+    if (teamId && role !== "agent") await addManagerToTeam(write, user);
     await rememberKey(context, trx, user, key);
     return openSignIn(context, trx, user);
   });
@@ -92,7 +93,8 @@ async function openAccount(context, address, key, input) {
   const { name, email, password, timeZone = "UTC", inviteCode } = input;
   await requireKnownTimeZone(context.db, timeZone);
   const invite = await limitAttempts(context, { address, email, guessed: "code" }, async () => {
-    const found = inviteCode && (await requireOpenInvite(context.db, { code: inviteCode, email }, context.now()));
+    const now = context.now().toISOString();
+    const found = inviteCode && (await requireOpenInvite(context.db, { code: inviteCode, email }, now));
     if (await findUser(context.db, { email })) throw emailTaken();
     return found;
   });

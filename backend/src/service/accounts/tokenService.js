@@ -1,11 +1,21 @@
 import { randomUUID } from "node:crypto";
-import * as signIns from "../../repository/accounts/signInRepository.js";
+import { timeAfter } from "@fieldpace/rules/times";
+import {
+  deleteExpiredSignIns,
+  deleteExpiredTokens,
+  deleteSignInOfToken,
+  findUnexpiredToken,
+  findViewer,
+  insertRefreshToken,
+  insertSignIn,
+  lockSignInOfToken,
+  markOtherTokensReplaced
+} from "../../repository/accounts/signInRepository.js";
 import { findUser } from "../../repository/accounts/userRepository.js";
 import { findOrganization } from "../../repository/organization/organizationRepository.js";
 import { readSignInId, signAccessToken } from "../../security/accessTokens.js";
 import { digest, makeRefreshToken } from "../../security/secrets.js";
 import { ApiError, unauthenticated } from "../errors.js";
-import { daysAfter, minutesAfter } from "./lifetimes.js";
 
 const REFRESH_TOKEN_DAYS = 60;
 // A request that a bad connection held up can arrive after its token was replaced. Later than this, it is a copy.
@@ -17,11 +27,11 @@ function requireActive(user) {
 
 async function issueTokens(context, trx, signIn, parentHash = null) {
   const refreshToken = makeRefreshToken();
-  await signIns.insertRefreshToken(trx, {
+  await insertRefreshToken(trx, {
     hash: digest(refreshToken),
     signInId: signIn.id,
     parentHash,
-    expiresAt: daysAfter(context.now(), REFRESH_TOKEN_DAYS)
+    expiresAt: timeAfter(context.now(), { days: REFRESH_TOKEN_DAYS })
   });
   return { accessToken: signAccessToken(context, signIn), refreshToken };
 }
@@ -29,34 +39,34 @@ async function issueTokens(context, trx, signIn, parentHash = null) {
 export async function openSignIn(context, trx, user) {
   requireActive(user);
   const signIn = { id: randomUUID(), userId: user.id, createdAt: context.now() };
-  await signIns.deleteExpiredSignIns(trx, user.id, signIn.createdAt);
-  await signIns.insertSignIn(trx, signIn);
+  await deleteExpiredSignIns(trx, user.id, signIn.createdAt);
+  await insertSignIn(trx, signIn);
   const tokens = await issueTokens(context, trx, signIn);
   return { ...tokens, user, organization: await findOrganization(trx, user.orgId) };
 }
 
 export async function identify(context, accessToken) {
-  const viewer = await signIns.findViewer(context.db, readSignInId(context, accessToken));
+  const viewer = await findViewer(context.db, readSignInId(context, accessToken));
   if (!viewer) throw unauthenticated();
   requireActive(viewer);
   return viewer;
 }
 
 async function exchangeToken(context, trx, hash) {
-  const time = context.now();
-  const signIn = await signIns.lockSignInOfToken(trx, hash);
-  const token = await signIns.findUnexpiredToken(trx, hash, time);
+  const time = context.now().toISOString();
+  const signIn = await lockSignInOfToken(trx, hash);
+  const token = await findUnexpiredToken(trx, hash, time);
   if (!token) return null;
   requireActive(await findUser(trx, { id: signIn.userId }));
 
   if (token.replacedAt) {
-    if (time > minutesAfter(token.replacedAt, LATE_ARRIVAL_MINUTES)) await signIns.deleteSignInOfToken(trx, hash);
+    if (time > timeAfter(token.replacedAt, { minutes: LATE_ARRIVAL_MINUTES })) await deleteSignInOfToken(trx, hash);
     return null;
   }
 
   // This token stays good until a successor is used, because the answer that carries the successor may be lost.
-  await signIns.markOtherTokensReplaced(trx, token, time);
-  await signIns.deleteExpiredTokens(trx, signIn.id, time);
+  await markOtherTokensReplaced(trx, token, time);
+  await deleteExpiredTokens(trx, signIn.id, time);
   return issueTokens(context, trx, signIn, hash);
 }
 
@@ -68,5 +78,5 @@ export async function rotateTokens(context, refreshToken) {
 }
 
 export async function closeSignIn({ db }, refreshToken) {
-  await signIns.deleteSignInOfToken(db, digest(refreshToken));
+  await deleteSignInOfToken(db, digest(refreshToken));
 }

@@ -16,8 +16,9 @@ function statusToStore({ before, after }) {
 
 async function prepare(write, version) {
   const { after } = version;
-  if (!actsFor(write.user, after.ownerId))
+  if (!actsFor(write.user, after.ownerId)) {
     throw forbidden("You can set goals only for yourself and people you oversee");
+  }
   await requireActiveOwner(write, version);
   await requireActivityType(write, version);
 

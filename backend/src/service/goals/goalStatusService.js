@@ -1,6 +1,6 @@
 import { findGoalsToClose, findOutdatedStatuses, saveGoalStatus } from "../../repository/goals/goalStatusRepository.js";
-import { writeInOrganization } from "../../repository/orgWrite.js";
 import { notifyGoalAchieved } from "../notifications/notify.js";
+import { writeAsServer } from "../records/writes.js";
 
 /**
  * Brings stored statuses in line with the facts, inside the write that changed the facts.
@@ -16,8 +16,7 @@ export async function refreshGoalStatuses({ trx, nextSeq, now }, affected) {
 }
 
 export async function closeEndedGoals(context) {
-  const now = context.now();
-  for (const { orgId, ids } of await findGoalsToClose(context.db, now)) {
-    await writeInOrganization(context.db, orgId, (trx, nextSeq) => refreshGoalStatuses({ trx, nextSeq, now }, { ids }));
+  for (const { orgId, ids } of await findGoalsToClose(context.db, context.now())) {
+    await writeAsServer(context, orgId, (write) => refreshGoalStatuses(write, { ids }));
   }
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { canEditGoal } from "@fieldpace/rules/access";
 import { periodsToMake } from "@fieldpace/rules/goals/series";
 import { GOAL_DEFAULTS, GOAL_FIELD_GROUPS, GOAL_SCHEDULE_FIELDS } from "@fieldpace/rules/validation/goal";
+import { findOwnersDay } from "../../repository/accounts/userRepository.js";
 import {
   changeSeries,
   deleteSeries,
@@ -11,7 +12,6 @@ import {
   findSeries,
   insertSeries
 } from "../../repository/goals/seriesRepository.js";
-import { findOwnersDay } from "../../repository/tasks/taskRepository.js";
 import { settleConflicts } from "../records/conflicts.js";
 import { hasChanged } from "../records/references.js";
 import { changeRecords, insertRecords, newRecord } from "../records/saveRecords.js";

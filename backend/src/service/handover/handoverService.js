@@ -1,14 +1,13 @@
 import { actsFor } from "@fieldpace/rules/access";
-import { editEnvelope, handoverFields } from "@fieldpace/rules/validation/records";
+import { findOwnersDay } from "../../repository/accounts/userRepository.js";
 import {
   countOpenWork,
   findOpenWork,
   moveGoalSeries,
   stopGoalSeries
-} from "../../repository/records/handoverRepository.js";
+} from "../../repository/handover/handoverRepository.js";
 import { findRow } from "../../repository/records/recordRepository.js";
-import { findOwnersDay } from "../../repository/tasks/taskRepository.js";
-import { forbidden, invalid, notFound, parseInput } from "../errors.js";
+import { forbidden, invalid, notFound } from "../errors.js";
 import { refreshGoalStatuses } from "../goals/goalStatusService.js";
 import { notifyTasksHandedOver } from "../notifications/notify.js";
 import { refreshOthersProduction } from "../pipeline/othersProduction.js";
@@ -53,16 +52,13 @@ async function archiveGoals(write, goals, leaver) {
   await stopGoalSeries(write.trx, leaver.id);
 }
 
-export async function previewHandover({ db, now }, user, givenId) {
-  const leaver = await findLeaver(db, user, parseInput(editEnvelope, { id: givenId }).id);
+export async function previewHandover({ db, now }, user, id) {
+  const leaver = await findLeaver(db, user, id);
   return countOpenWork(db, leaver, await findOwnersDay(db, leaver.id, now()));
 }
 
-export function handOver(context, user, { id: givenId, editKey: givenKey, choices }) {
-  const { id, editKey } = parseInput(editEnvelope, { id: givenId, editKey: givenKey });
-  const { newOwnerId, goals: goalChoice } = parseInput(handoverFields, choices);
-
-  return writeOnce(context, user, { editKey, subject: `handover/${id}` }, async (write) => {
+export function handOver(context, user, key, id, { newOwnerId, goals: goalChoice }) {
+  return writeOnce(context, user, key, async (write) => {
     const leaver = await findLeaver(write.trx, user, id);
     await requireSuccessor(write, leaver, newOwnerId);
 

@@ -1,9 +1,9 @@
 import { actsFor, canEditTask, taskAccess } from "@fieldpace/rules/access";
-import { activityLogQuery, EDITABLE_COLLECTIONS } from "@fieldpace/rules/validation/records";
+import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/collections";
 import { exportEntryDto, logEntryDto } from "../../dto/logEntryDto.js";
-import { readExportLog, readRecordLog } from "../../repository/records/activityLogRepository.js";
+import { readExportLog, readRecordLog } from "../../repository/history/activityLogRepository.js";
 import { findRow } from "../../repository/records/recordRepository.js";
-import { forbidden, notFound, parseInput } from "../errors.js";
+import { forbidden, notFound } from "../errors.js";
 import { presentPage } from "../records/pages.js";
 import { isGoneForGood } from "../records/restoreWindow.js";
 import { idsActedFor } from "../records/scope.js";
@@ -26,8 +26,7 @@ async function findLoggedRecord({ db, now }, user, collections, id) {
 }
 
 // A record's edits, newest first. Without a record, the exports made by the user and by those whom they oversee.
-export async function listActivityLog(context, user, query) {
-  const { recordId, collection: askedCollection, ...page } = parseInput(activityLogQuery, query);
+export async function listActivityLog(context, user, { recordId, collection: askedCollection, ...page }) {
   if (!recordId) return presentPage(await readExportLog(context.db, idsActedFor(user), page), exportEntryDto);
 
   const collections = askedCollection ? [askedCollection] : EDITABLE_COLLECTIONS;

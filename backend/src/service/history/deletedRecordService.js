@@ -1,13 +1,11 @@
-import { deletedRecordsQuery, EDITABLE_COLLECTIONS } from "@fieldpace/rules/validation/records";
+import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/collections";
 import { deletedRecordDto } from "../../dto/deletedRecordDto.js";
-import { readDeleted } from "../../repository/records/deletedRepository.js";
-import { parseInput } from "../errors.js";
+import { readDeleted } from "../../repository/history/deletedRepository.js";
 import { presentPage } from "../records/pages.js";
 import { purgeCutoff } from "../records/restoreWindow.js";
 import { ownerIdsFor } from "../records/scope.js";
 
-export async function listDeletedRecords({ db, now }, user, query) {
-  const { collection, ownerId, scope, ...page } = parseInput(deletedRecordsQuery, query);
+export async function listDeletedRecords({ db, now }, user, { collection, ownerId, scope, ...page }) {
   const filter = {
     orgId: user.orgId,
     ownerIds: await ownerIdsFor(db, user, { ownerId, scope }),

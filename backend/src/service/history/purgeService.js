@@ -1,14 +1,15 @@
-import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/validation/records";
+import { EDITABLE_COLLECTIONS } from "@fieldpace/rules/collections";
+import { timeBefore } from "@fieldpace/rules/times";
 import {
   eraseRows,
   findIdsDeletedBefore,
   findIdsLinkedTo,
   findOrgIdsWithDeleted
-} from "../../repository/records/deletedRepository.js";
+} from "../../repository/history/deletedRepository.js";
 import { deleteOutcomesBefore } from "../../repository/records/editKeyRepository.js";
 import { updateRows } from "../../repository/records/recordRepository.js";
 import { TABLES } from "../../repository/records/tables.js";
-import { daysBefore, purgeCutoff } from "../records/restoreWindow.js";
+import { purgeCutoff } from "../records/restoreWindow.js";
 import { writeAsServer } from "../records/writes.js";
 
 // Small enough that nobody's edit waits long behind the purge.
@@ -51,5 +52,5 @@ export async function purgeDeletedRecords(context) {
       while (hasMore) hasMore = await writeAsServer(context, orgId, (write) => purgeSome(write, collection));
     }
   }
-  await deleteOutcomesBefore(context.db, daysBefore(context.now(), DAYS_TO_KEEP_EDIT_KEYS));
+  await deleteOutcomesBefore(context.db, timeBefore(context.now(), { days: DAYS_TO_KEEP_EDIT_KEYS }));
 }

@@ -1,4 +1,5 @@
 import { reminderMessage, summaryMessage } from "@fieldpace/rules/notifications";
+import { timeAfter } from "@fieldpace/rules/times";
 import { findDayTotals } from "../../repository/goals/dayTotalsRepository.js";
 import {
   countOpenTasks,
@@ -13,10 +14,10 @@ import { queueNotification } from "./notify.js";
 // Nothing is scheduled for each task. Both jobs look at what is due now, so an edit has nothing to cancel.
 
 // By then the occasion's day is over in every zone.
-const REMEMBER_FOR_MS = 3 * 24 * 60 * 60 * 1000;
+const REMEMBER_FOR = { days: 3 };
 
 function queueOnce({ db, now }, occasion, notification) {
-  const forgetAt = new Date(now().getTime() + REMEMBER_FOR_MS);
+  const forgetAt = timeAfter(now(), REMEMBER_FOR);
   return db.transaction(async (trx) => {
     if (await claimOccasion(trx, occasion, forgetAt)) await queueNotification(trx, notification);
   });

@@ -6,7 +6,7 @@ import { writeAsAdmin } from "./permissions.js";
 
 const NOUN = "activity type";
 
-async function storeActivityType(trx, nextSeq, types, type) {
+async function storeActivityType({ trx, nextSeq }, types, type) {
   requirePlaceInList(types, type, NOUN);
   const arranged = withEntryInPlace(types, type);
   if (arranged.every(({ archived }) => archived)) throw invalid({ archived: "At least one activity type must remain" });
@@ -21,22 +21,22 @@ export function listActivityTypes({ db }, user) {
 }
 
 export function addActivityType(context, user, key, input) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const types = await findActivityTypes(trx, user.orgId);
+  return writeAsAdmin(context, user, key, async (write) => {
+    const types = await findActivityTypes(write.trx, user.orgId);
     const defaults = { countsAsActivity: true, kind: null, order: types.length, archived: false };
     const type = { ...defaults, ...input, orgId: user.orgId };
-    return types.find(({ id }) => id === type.id) ?? storeActivityType(trx, nextSeq, types, type);
+    return types.find(({ id }) => id === type.id) ?? storeActivityType(write, types, type);
   });
 }
 
 export function editActivityType(context, user, key, id, changes) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const types = await findActivityTypes(trx, user.orgId);
+  return writeAsAdmin(context, user, key, async (write) => {
+    const types = await findActivityTypes(write.trx, user.orgId);
     const before = requireEntry(types, id, NOUN);
-    const type = await storeActivityType(trx, nextSeq, types, { ...before, ...changes });
+    const type = await storeActivityType(write, types, { ...before, ...changes });
     // A goal with no type of its own counts every type that counts as activity.
     if (type.countsAsActivity !== before.countsAsActivity) {
-      await refreshGoalStatuses({ trx, nextSeq, now: context.now() }, { orgId: user.orgId });
+      await refreshGoalStatuses(write, { orgId: user.orgId });
     }
     return type;
   });

@@ -17,8 +17,8 @@ async function requireAnAdminLeft(trx, member) {
 }
 
 // Someone who loses a role must not win it back with a code that they made beforehand.
-async function withdrawCodesMadeBy(trx, member, time) {
-  await revokeInvites(trx, { orgId: member.orgId, createdBy: member.id }, time);
+async function withdrawCodesMadeBy({ trx, now }, member) {
+  await revokeInvites(trx, { orgId: member.orgId, createdBy: member.id }, now);
   await deleteResetCodes(trx, { issuedBy: member.id });
 }
 
@@ -27,7 +27,8 @@ export function listMembers({ db }, user) {
 }
 
 export function editMembership(context, user, key, id, changes) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
+  return writeAsAdmin(context, user, key, async (write) => {
+    const { trx, nextSeq } = write;
     const before = await findUser(trx, { id, orgId: user.orgId });
     if (!before) throw notFound("There is no such user");
     requireKnownTeam(await findTeams(trx, user.orgId), changes.teamId);
@@ -37,8 +38,8 @@ export function editMembership(context, user, key, id, changes) {
     await requireAnAdminLeft(trx, member);
 
     const isDemoted = ROLES.indexOf(member.role) < ROLES.indexOf(before.role);
-    if (isDemoted || !member.active) await withdrawCodesMadeBy(trx, member, context.now());
-    if (member.role === "agent") await removeManagerFromTeams(trx, nextSeq, member);
+    if (isDemoted || !member.active) await withdrawCodesMadeBy(write, member);
+    if (member.role === "agent") await removeManagerFromTeams(write, member);
     // A leaver's sign-ins stay, so that their phone is told "deactivated" and clears itself.
     if (!member.active) await deleteDevicesOfUser(trx, id);
     return member;

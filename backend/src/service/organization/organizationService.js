@@ -11,7 +11,7 @@ export function readOrganization({ db }, user) {
 }
 
 export function editOrganization(context, user, key, changes) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
+  return writeAsAdmin(context, user, key, async ({ trx, nextSeq }) => {
     const { currency } = await findOrganization(trx, user.orgId);
     if (changes.currency && changes.currency !== currency && (await hasAmounts(trx, user.orgId))) {
       throw invalid({ currency: `Amounts have been entered in ${currency}, so the currency can no longer change` });

@@ -13,10 +13,10 @@ export function requireLeader(user) {
 
 // The user is read again under the lock, because the write that held it before may have demoted them.
 function writeAs(requireRole, context, user, key, work) {
-  return writeOnce(context, user, key, async ({ trx, nextSeq }) => {
-    const writer = await findUser(trx, { id: user.id });
+  return writeOnce(context, user, key, async (write) => {
+    const writer = { ...user, ...(await findUser(write.trx, { id: user.id })) };
     requireRole(writer);
-    return work(trx, nextSeq, writer);
+    return work({ ...write, user: writer });
   });
 }
 

@@ -15,7 +15,7 @@ function requireEveryKind(stages, field) {
   if (missingKind) throw invalid({ [field]: `The pipeline needs at least one ${missingKind} stage` });
 }
 
-async function storeStage(trx, nextSeq, stages, stage) {
+async function storeStage({ trx, nextSeq }, stages, stage) {
   requirePlaceInList(stages, stage, NOUN);
   const arranged = withEntryInPlace(stages, stage).sort(byKind);
   requireEveryKind(arranged, stage.archived ? "archived" : "kind");
@@ -30,23 +30,23 @@ export function listStages({ db }, user) {
 }
 
 export function addStage(context, user, key, input) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const stages = await findStages(trx, user.orgId);
+  return writeAsAdmin(context, user, key, async (write) => {
+    const stages = await findStages(write.trx, user.orgId);
     const defaults = { kind: "open", order: stages.length, archived: false };
     const stage = { ...defaults, ...input, orgId: user.orgId };
-    return stages.find(({ id }) => id === stage.id) ?? storeStage(trx, nextSeq, stages, stage);
+    return stages.find(({ id }) => id === stage.id) ?? storeStage(write, stages, stage);
   });
 }
 
 export function editStage(context, user, key, id, changes) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const stages = await findStages(trx, user.orgId);
+  return writeAsAdmin(context, user, key, async (write) => {
+    const stages = await findStages(write.trx, user.orgId);
     const before = requireEntry(stages, id, NOUN);
     const stage = { ...before, ...changes };
     // Past wins and conversion are counted by kind.
-    if (stage.kind !== before.kind && (await hasHeldProspects(trx, stage))) {
+    if (stage.kind !== before.kind && (await hasHeldProspects(write.trx, stage))) {
       throw invalid({ kind: "A stage that has held prospects keeps its kind. Archive it and add another." });
     }
-    return storeStage(trx, nextSeq, stages, stage);
+    return storeStage(write, stages, stage);
   });
 }

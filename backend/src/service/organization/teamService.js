@@ -8,7 +8,7 @@ import { writeAsAdmin } from "./permissions.js";
 
 const NOUN = "team";
 
-async function storeTeam(trx, nextSeq, teams, team) {
+async function storeTeam({ trx, nextSeq }, teams, team) {
   requirePlaceInList(teams, team, NOUN);
   const leaders = (await findUsers(trx, { orgId: team.orgId })).filter(isLeader);
   if (!team.managerIds.every((id) => leaders.some((leader) => leader.id === id))) {
@@ -23,18 +23,18 @@ export function listTeams({ db }, user) {
 }
 
 export function addTeam(context, user, key, input) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const teams = await findTeams(trx, user.orgId);
+  return writeAsAdmin(context, user, key, async (write) => {
+    const teams = await findTeams(write.trx, user.orgId);
     const team = { orgId: user.orgId, managerIds: [], ...input };
-    return teams.find(({ id }) => id === team.id) ?? storeTeam(trx, nextSeq, teams, team);
+    return teams.find(({ id }) => id === team.id) ?? storeTeam(write, teams, team);
   });
 }
 
 export function editTeam(context, user, key, id, changes) {
-  return writeAsAdmin(context, user, key, async (trx, nextSeq) => {
-    const teams = await findTeams(trx, user.orgId);
-    await rememberOversight(trx, user.orgId);
-    return storeTeam(trx, nextSeq, teams, { ...requireEntry(teams, id, NOUN), ...changes });
+  return writeAsAdmin(context, user, key, async (write) => {
+    const teams = await findTeams(write.trx, user.orgId);
+    await rememberOversight(write.trx, user.orgId);
+    return storeTeam(write, teams, { ...requireEntry(teams, id, NOUN), ...changes });
   });
 }
 
@@ -42,12 +42,12 @@ export function requireKnownTeam(teams, teamId) {
   if (teamId && !teams.some((team) => team.id === teamId)) throw invalid({ teamId: "There is no such team" });
 }
 
-export async function addManagerToTeam(trx, nextSeq, manager) {
+export async function addManagerToTeam({ trx, nextSeq }, manager) {
   const team = requireEntry(await findTeams(trx, manager.orgId), manager.teamId, NOUN);
   await saveTeam(trx, { ...team, managerIds: [...team.managerIds, manager.id], seq: nextSeq() });
 }
 
-export async function removeManagerFromTeams(trx, nextSeq, manager) {
+export async function removeManagerFromTeams({ trx, nextSeq }, manager) {
   const teams = await findTeams(trx, manager.orgId);
   for (const team of teams.filter(({ managerIds }) => managerIds.includes(manager.id))) {
     await saveTeam(trx, { ...team, managerIds: team.managerIds.filter((id) => id !== manager.id), seq: nextSeq() });

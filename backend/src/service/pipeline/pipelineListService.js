@@ -1,24 +1,20 @@
 import { searchTerms } from "@fieldpace/rules/search";
-import { productionListQuery, prospectListQuery, stageChangeListQuery } from "@fieldpace/rules/validation/pipeline";
 import { listedProspectDto, listedSaleDto } from "../../dto/pipelineDto.js";
 import { recordDto } from "../../dto/recordFields.js";
 import { findStages } from "../../repository/organization/listRepository.js";
 import { findSalesTotal, readSales } from "../../repository/pipeline/productionRepository.js";
 import { findStageTotals, readProspects } from "../../repository/pipeline/prospectListRepository.js";
 import { readStageChanges } from "../../repository/pipeline/stageChangeRepository.js";
-import { parseInput } from "../errors.js";
 import { presentPage } from "../records/pages.js";
 import { idsActedFor, ownerIdsFor } from "../records/scope.js";
 
-// Totals cover the whole filter, so only the first page carries them.
-
-async function readFilter(db, user, schema, query) {
-  const filter = parseInput(schema, query);
+async function withOwnerIds(db, user, filter) {
   return { ...filter, ownerIds: await ownerIdsFor(db, user, filter) };
 }
 
+// Totals, here and for sales, cover the whole filter, so only the first page carries them.
 export async function listProspects({ db, now }, user, query) {
-  const { search, ...rest } = await readFilter(db, user, prospectListQuery, query);
+  const { search, ...rest } = await withOwnerIds(db, user, query);
   const terms = search ? searchTerms(search, await findStages(db, user.orgId)) : null;
   const filter = { ...rest, terms, now: now() };
 
@@ -27,12 +23,12 @@ export async function listProspects({ db, now }, user, query) {
 }
 
 export async function listStageChanges({ db }, user, query) {
-  const filter = await readFilter(db, user, stageChangeListQuery, query);
+  const filter = await withOwnerIds(db, user, query);
   return presentPage(await readStageChanges(db, filter), (row) => recordDto("stageChanges", row));
 }
 
 export async function listSales({ db }, user, query) {
-  const filter = await readFilter(db, user, productionListQuery, query);
+  const filter = await withOwnerIds(db, user, query);
   const page = presentPage(await readSales(db, filter, idsActedFor(user)), listedSaleDto);
   return filter.after ? page : { ...page, ...(await findSalesTotal(db, filter)) };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { editEnvelope } from "@fieldpace/rules/validation/records";
 import { findRow, findRowInAnyOrganization } from "../../repository/records/recordRepository.js";
-import { ApiError, parseInput } from "../errors.js";
+import { ApiError } from "../errors.js";
 import { applyChanges, applyCreate, applyDelete, applyRestore, recordNotFound } from "./applyEdit.js";
 import { writeOnce } from "./writes.js";
 
@@ -24,7 +23,7 @@ import { writeOnce } from "./writes.js";
  * `before` is null for a new record. `changes` holds the fields of the edit that won; `afterSave` gets them only for
  * a new record.
  *
- * An edit is { id, updatedAt, editKey, changes }, as the request gave them.
+ * An edit is { id, updatedAt, editKey, changes }.
  */
 
 const ACTIONS = { create: applyCreate, edit: applyChanges, delete: applyDelete, restore: applyRestore };
@@ -46,7 +45,7 @@ function timeOfEdit(write, before, updatedAt) {
 }
 
 async function runEdit(context, user, resource, action, edit) {
-  const { id: givenId, updatedAt, editKey } = parseInput(editEnvelope, edit);
+  const { id: givenId, updatedAt, editKey } = edit;
   const subject = `${action} ${resource.collection}/${givenId ?? "new"}`;
 
   const { id, verdict } = await writeOnce(context, user, { editKey, subject }, async (write) => {
@@ -67,8 +66,7 @@ async function runEdit(context, user, resource, action, edit) {
   return { record, isNew: verdict === "created" };
 }
 
-export async function readRecord(context, user, resource, givenId) {
-  const { id } = parseInput(editEnvelope, { id: givenId });
+export async function readRecord(context, user, resource, id) {
   const row = await findVisibleRow(context, user, resource, id);
   if (!row) throw recordNotFound(resource);
   if (row.deletedAt) throw recordDeleted(resource);
@@ -76,13 +74,11 @@ export async function readRecord(context, user, resource, givenId) {
 }
 
 export function createRecord(context, user, resource, edit) {
-  const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
-  return runEdit(context, user, resource, "create", { ...edit, changes });
+  return runEdit(context, user, resource, "create", edit);
 }
 
 export function editRecord(context, user, resource, edit) {
-  const changes = parseInput(resource.changesSchema(user.currency), edit.changes);
-  return runEdit(context, user, resource, "edit", { ...edit, changes });
+  return runEdit(context, user, resource, "edit", edit);
 }
 
 export function deleteRecord(context, user, resource, edit) {

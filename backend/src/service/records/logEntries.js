@@ -1,5 +1,5 @@
 import { CONTENT_FIELDS } from "../../dto/recordFields.js";
-import { insertLogEntries } from "../../repository/records/activityLogRepository.js";
+import { insertLogEntries } from "../../repository/history/activityLogRepository.js";
 
 function changedValues(collection, before, after) {
   const changes = {};

@@ -1,14 +1,9 @@
 import { DAYS_TO_RESTORE } from "@fieldpace/rules/limits";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export function daysBefore(time, days) {
-  return new Date(new Date(time) - days * DAY_MS).toISOString();
-}
+import { timeBefore } from "@fieldpace/rules/times";
 
 // Whatever was deleted before this time is gone for good, whether or not the purge has reached it yet.
 export function purgeCutoff(now) {
-  return daysBefore(now, DAYS_TO_RESTORE);
+  return timeBefore(now, { days: DAYS_TO_RESTORE });
 }
 
 export function isGoneForGood(record, now) {

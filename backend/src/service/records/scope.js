@@ -1,5 +1,6 @@
 import { actsFor, isLeader } from "@fieldpace/rules/access";
-import { findRow, findTeamMemberIds } from "../../repository/records/recordRepository.js";
+import { findTeamMemberIds } from "../../repository/accounts/userRepository.js";
+import { findRow } from "../../repository/records/recordRepository.js";
 import { forbidden, notFound } from "../errors.js";
 
 // An admin oversees everyone, so the firm's figures include their own.

@@ -1,7 +1,5 @@
 import { OWNED_COLLECTIONS, SHARED_COLLECTIONS } from "@fieldpace/rules/collections";
-import { syncQuery } from "@fieldpace/rules/validation/records";
 import { findCounter, readChanges, renewEpochs } from "../../repository/records/syncRepository.js";
-import { parseInput } from "../errors.js";
 import { idsActedFor } from "./scope.js";
 
 const CURSOR = /^(?<epoch>.+)\.(?<seq>\d+)$/;
@@ -26,8 +24,7 @@ function seqOf(cursor, counter) {
 }
 
 // Gives the answer as JSON text. PostgreSQL writes the rows, since parsing and rewriting them would double the time.
-export async function pullChanges({ db }, user, query) {
-  const { since: cursor, limit } = parseInput(syncQuery, query);
+export async function pullChanges({ db }, user, { since: cursor, limit }) {
   const counter = await findCounter(db, user.orgId);
   const since = seqOf(cursor, counter);
 

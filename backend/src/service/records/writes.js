@@ -20,7 +20,7 @@ class RepeatedWrite extends Error {}
 
 function answerWith({ subject, result, refusal }, askedSubject) {
   if (subject !== askedSubject) throw invalid({ editKey: "This Idempotency-Key was used for a different edit" });
-  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extra);
+  if (refusal) throw ApiError.fromData(refusal);
   return result;
 }
 
@@ -43,7 +43,7 @@ export async function writeOnce(context, user, { editKey, subject }, work) {
     });
   } catch (error) {
     // The user is told that a refused edit was not saved, so a late copy of it must not be applied after all.
-    if (error instanceof ApiError) await remember(context.db, { refusal: { ...error, message: error.message } });
+    if (error instanceof ApiError) await remember(context.db, { refusal: error.toData() });
     else if (!(error instanceof RepeatedWrite)) throw error;
 
     return answerWith(await findOutcome(context.db, user.id, editKey), subject);

@@ -1,11 +1,10 @@
 import { periodAround, shiftPeriod } from "@fieldpace/rules/periods";
-import { oneOnOneParams } from "@fieldpace/rules/validation/report";
 import {
   findCommitments,
   findQuietProspects,
   findReviewedPerson
 } from "../../repository/reports/oneOnOneRepository.js";
-import { forbidden, parseInput } from "../errors.js";
+import { forbidden } from "../errors.js";
 import { buildReport } from "./buildReport.js";
 
 // To one decimal place; null without a meeting to divide by.
@@ -13,9 +12,8 @@ function callsPerMeeting({ dials, meetings }) {
   return meetings === 0 ? null : Math.round((dials * 10) / meetings) / 10;
 }
 
-export async function readOneOnOne(context, user, params) {
+export async function readOneOnOne(context, user, userId) {
   const { db, now } = context;
-  const { userId } = parseInput(oneOnOneParams, params);
   // The sheet holds the team's figure, so it is not for the agent to open.
   if (!user.overseenIds.includes(userId)) throw forbidden("You do not oversee this person");
 

@@ -1,3 +1,4 @@
+import { compareNames } from "@fieldpace/rules/order";
 import { groupRows, sumOf } from "@fieldpace/rules/rows";
 import { CALL_OUTCOMES } from "@fieldpace/rules/validation/task";
 
@@ -52,5 +53,5 @@ export function figuresOf({ work, dueTasks, sales, conversion }, { activityTypes
 export function productsOf(sales) {
   return [...groupRows(sales, "productType")]
     .map(([productType, rows]) => ({ productType, ...productionOf(rows) }))
-    .sort((one, other) => other.total - one.total || one.productType.localeCompare(other.productType));
+    .sort((one, other) => other.total - one.total || compareNames(one.productType, other.productType));
 }

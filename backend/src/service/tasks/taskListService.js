@@ -1,7 +1,5 @@
-import { taskListQuery } from "@fieldpace/rules/validation/task";
 import { taskDto } from "../../dto/taskDto.js";
 import { readTasks } from "../../repository/tasks/taskRepository.js";
-import { parseInput } from "../errors.js";
 import { presentPage } from "../records/pages.js";
 import { idsActedFor, ownerIdsFor } from "../records/scope.js";
 
@@ -12,8 +10,7 @@ function usesPrivateField(filter) {
   return filter.order === "completed" || PRIVATE_FILTERS.some((name) => filter[name]);
 }
 
-export async function listTasks({ db }, user, query) {
-  const filter = parseInput(taskListQuery, query);
+export async function listTasks({ db }, user, filter) {
   const ownerIds = filter.scope || usesPrivateField(filter) ? await ownerIdsFor(db, user, filter) : null;
   const page = await readTasks(db, { reader: user, actedForIds: idsActedFor(user), ownerIds }, filter);
   return presentPage(page, (row) => taskDto(user, row));

@@ -1,7 +1,7 @@
 import { PRIVATE_TASK_FIELDS, taskAccess } from "@fieldpace/rules/access";
 import { TASK_DEFAULTS, TASK_FIELD_GROUPS, taskChanges, taskFields } from "@fieldpace/rules/validation/task";
 import { taskDto } from "../../dto/taskDto.js";
-import { findOwnersDay } from "../../repository/tasks/taskRepository.js";
+import { findOwnersDay } from "../../repository/accounts/userRepository.js";
 import { parseInput } from "../errors.js";
 import { refreshGoalStatuses } from "../goals/goalStatusService.js";
 import { notifyTaskAssigned } from "../notifications/notify.js";

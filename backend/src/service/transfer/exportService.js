@@ -1,14 +1,12 @@
 import { numberText } from "@fieldpace/rules/money";
-import { exportQuery } from "@fieldpace/rules/validation/transfer";
 import Papa from "papaparse";
 import { findIdsToExport } from "../../repository/transfer/exportRepository.js";
-import { notFound, parseInput } from "../errors.js";
+import { notFound, tooLarge } from "../errors.js";
 import { logExport } from "../records/logEntries.js";
 import { idsActedFor, ownerIdsFor } from "../records/scope.js";
 import { writeAsUser } from "../records/writes.js";
 import { inBatches } from "./batches.js";
 import { EXPORT_TABLES } from "./exportTables.js";
-import { tooLarge } from "./refusals.js";
 import { NEEDS_TEXT_MARK } from "./textMark.js";
 
 // The phone holds the whole file in memory.
@@ -37,11 +35,10 @@ async function* csvChunks({ db, now }, user, { findBatch, columns }, allIds) {
 }
 
 // Logs the export, and gives its text in chunks. Each is read when asked for, so a slow phone holds no connection.
-export async function startExport(context, user, name, query) {
+export async function startExport(context, user, name, { scope, from, to }) {
   const table = EXPORT_TABLES.get(name);
   if (!table) throw notFound("Export prospects, tasks, production or goals");
 
-  const { scope, from, to } = parseInput(exportQuery, query);
   const ownerIds = await ownerIdsFor(context.db, user, { scope });
   const filter = { ownerIds, from, to, timeZone: user.timeZone, limit: MAX_EXPORT_ROWS + 1 };
   const ids = await findIdsToExport(context.db, table.collection, filter);

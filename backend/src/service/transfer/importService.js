@@ -1,19 +1,16 @@
 import { createHash, randomUUID } from "node:crypto";
 import { actsFor } from "@fieldpace/rules/access";
 import { canNameProspects } from "@fieldpace/rules/importMapping";
-import { editEnvelope } from "@fieldpace/rules/validation/records";
-import { importQuery } from "@fieldpace/rules/validation/transfer";
 import { findUsers } from "../../repository/accounts/userRepository.js";
 import { findStages } from "../../repository/organization/listRepository.js";
 import { findOrganization } from "../../repository/organization/organizationRepository.js";
 import { insertImport } from "../../repository/transfer/importRepository.js";
-import { ApiError, forbidden, invalid, parseInput } from "../errors.js";
+import { ApiError, forbidden, invalid } from "../errors.js";
 import { insertImportedProspects } from "../pipeline/importProspects.js";
 import { writeOnce } from "../records/writes.js";
 import { inBatches } from "./batches.js";
 import { findDuplicates } from "./duplicates.js";
 import { readApart } from "./readApart.js";
-import { unreadableFile } from "./refusals.js";
 
 const PREVIEW_ROWS = 200;
 
@@ -29,9 +26,9 @@ async function readFirm(db, user) {
   };
 }
 
-function readChoices(query, user, { stages, ownerIds }) {
+function completeChoices(given, user, { stages, ownerIds }) {
   const firstOpenStage = stages.find((stage) => stage.kind === "open" && !stage.archived);
-  const choices = { stageId: firstOpenStage.id, ownerId: user.id, ...parseInput(importQuery, query) };
+  const choices = { stageId: firstOpenStage.id, ownerId: user.id, ...given };
 
   const isOurStage = (id) => stages.some((stage) => stage.id === id);
   if (![choices.stageId, ...Object.values(choices.stages)].every(isOurStage)) {
@@ -43,13 +40,10 @@ function readChoices(query, user, { stages, ownerIds }) {
   return choices;
 }
 
-async function readFile(db, user, { bytes = Buffer.alloc(0), query }) {
-  if (!Buffer.isBuffer(bytes)) throw unreadableFile("Send the file's bytes as application/octet-stream");
-  if (bytes.length === 0) throw unreadableFile("This file is empty.");
-
+async function readFile(db, user, file) {
   const firm = await readFirm(db, user);
-  const choices = readChoices(query, user, firm);
-  return { firm, choices, reading: await readApart({ bytes, choices, firm }) };
+  const choices = completeChoices(file.choices, user, firm);
+  return { firm, choices, reading: await readApart({ bytes: file.bytes, choices, firm }) };
 }
 
 // What importing would do now: the prospects to save, every problem in the order of the rows, and the counts.
@@ -83,14 +77,13 @@ export async function previewImport({ db }, user, file) {
   return { layout, columns, mapping, stageId, ownerId, stages, owners, rows, problems, counts };
 }
 
-export async function importProspects(context, user, file) {
-  const { editKey } = parseInput(editEnvelope, { editKey: file.editKey });
+export async function importProspects(context, user, editKey, file) {
   const { firm, choices, reading } = await readFile(context.db, user, file);
   if (!canNameProspects(reading.mapping)) throw invalid({ mapping: reading.problems[0].message });
 
-  const digest = createHash("sha256").update(file.bytes).update(JSON.stringify(choices)).digest("hex");
+  const fingerprint = createHash("sha256").update(file.bytes).update(JSON.stringify(choices)).digest("hex");
 
-  return writeOnce(context, user, { editKey, subject: `import ${digest}` }, async (write) => {
+  return writeOnce(context, user, { editKey, subject: `import ${fingerprint}` }, async (write) => {
     await requireSameFirm(write, firm, reading.prospects);
     // Under the lock, so that of two copies sent together the second finds the first one's prospects.
     const { prospects, counts } = await planImport(write.trx, reading, choices);

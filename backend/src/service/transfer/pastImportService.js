@@ -1,5 +1,4 @@
 import { actsFor } from "@fieldpace/rules/access";
-import { editEnvelope, pageQuery } from "@fieldpace/rules/validation/records";
 import { importDto } from "../../dto/importDto.js";
 import {
   findImport,
@@ -8,7 +7,7 @@ import {
   markUndone,
   readImports
 } from "../../repository/transfer/importRepository.js";
-import { notFound, parseInput } from "../errors.js";
+import { notFound } from "../errors.js";
 import { presentPage } from "../records/pages.js";
 import { deleteRecords } from "../records/saveRecords.js";
 import { idsActedFor } from "../records/scope.js";
@@ -16,15 +15,13 @@ import { writeOnce } from "../records/writes.js";
 import { inBatches } from "./batches.js";
 
 // The imports of the user and of those whom they oversee, newest first.
-export async function listImports({ db }, user, query) {
-  return presentPage(await readImports(db, idsActedFor(user), parseInput(pageQuery, query)), importDto);
+export async function listImports({ db }, user, page) {
+  return presentPage(await readImports(db, idsActedFor(user), page), importDto);
 }
 
 // Prospects that have since gone to someone whom the user does not oversee are not theirs to delete, and stay.
-export async function undoImport(context, user, request) {
-  const { id, editKey } = parseInput(editEnvelope, request);
-
-  await writeOnce(context, user, { editKey, subject: `undo import ${id}` }, async (write) => {
+export async function undoImport(context, user, key, id) {
+  await writeOnce(context, user, key, async (write) => {
     const past = await findImport(write.trx, id);
     if (!past || !actsFor(user, past.userId)) throw notFound("This import does not exist, or is not yours to see");
     // A second undo must not delete a prospect that was restored after the first.

@@ -1,8 +1,8 @@
 import { fork } from "node:child_process";
 import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import { numberText } from "@fieldpace/rules/money";
-import { ApiError } from "../errors.js";
-import { tooLarge } from "./refusals.js";
+import { createTurns } from "@fieldpace/rules/turns";
+import { ApiError, tooLarge } from "../errors.js";
 
 const READER = new URL("./reading/readerProcess.js", import.meta.url);
 const READER_OPTIONS = {
@@ -16,7 +16,7 @@ const READER_OPTIONS = {
 const ENDINGS_AT_A_LIMIT = ["SIGKILL", "SIGABRT", "SIGTRAP", 134];
 const MOST_FILES_IN_LINE = 16;
 
-let lastInLine = Promise.resolve();
+const inTurn = createTurns();
 let filesInLine = 0;
 
 function errorForEnding(ending) {
@@ -35,7 +35,7 @@ async function runReader(input) {
   }).finally(() => reader.kill());
 
   if (fault) throw fault;
-  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extra);
+  if (refusal) throw ApiError.fromData(refusal);
   return reading;
 }
 
@@ -48,7 +48,5 @@ export async function readApart(input) {
     throw new ApiError(429, "busy", "The server is reading other files. Try again in a moment.", { retryAfter: 10 });
   }
   filesInLine += 1;
-  const reading = lastInLine.then(() => runReader(input));
-  lastInLine = Promise.allSettled([reading]).then(() => (filesInLine -= 1));
-  return reading;
+  return inTurn(() => runReader(input)).finally(() => (filesInLine -= 1));
 }

@@ -1,15 +1,11 @@
 import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import { numberText } from "@fieldpace/rules/money";
-import { ApiError, invalid } from "../errors.js";
+import { invalid, tooLarge } from "../errors.js";
 
 export const SAVE_AGAIN = "Save the list as .xlsx or as CSV UTF-8, and choose that file.";
 
 export function unreadableFile(message) {
   return invalid({ file: message });
-}
-
-export function tooLarge(message) {
-  return new ApiError(413, "tooLarge", message);
 }
 
 export function tooManyRows() {

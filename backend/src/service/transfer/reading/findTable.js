@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import { numberText } from "@fieldpace/rules/money";
-import { invalid } from "../../errors.js";
-import { SAVE_AGAIN, tooLarge, tooManyRows, unreadableFile } from "../refusals.js";
+import { invalid, tooLarge } from "../../errors.js";
+import { SAVE_AGAIN, tooManyRows, unreadableFile } from "../refusals.js";
 import { cellText, excerpt, filledTexts, isFilled } from "./cells.js";
 import { findHeader } from "./findHeader.js";
 import { namesGovernmentId } from "./headings.js";

@@ -6,8 +6,8 @@ import iconv from "iconv-lite";
 import Papa from "papaparse";
 // Unlike the Node entry, this one never unpacks more than the sizes that the archive declares.
 import readExcelFile from "read-excel-file/universal";
-import { ApiError } from "../../errors.js";
-import { SAVE_AGAIN, tooLarge, tooManyRows, unreadableFile } from "../refusals.js";
+import { ApiError, tooLarge } from "../../errors.js";
+import { SAVE_AGAIN, tooManyRows, unreadableFile } from "../refusals.js";
 import { isFilled } from "./cells.js";
 
 const MAX_UNPACKED_MEGABYTES = 50;

@@ -38,8 +38,9 @@ export function readPhone(cell) {
   // The slash in 030/1234567 and the comma in "555-0142, ext. 3" do not start a second phone.
   const [first, ...others] = partsOf(cell);
   const isWhole = (part) => digitsOf(part).length >= DIGITS_OF_A_WHOLE_PHONE;
-  if (isWhole(first) && others.some(isWhole))
+  if (isWhole(first) && others.some(isWhole)) {
     return { value: first, remark: "has several numbers. The first is taken" };
+  }
   return { value: text.replace(NUMBER_WITH_DECIMALS, "$1") };
 }
 

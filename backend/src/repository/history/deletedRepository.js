@@ -1,5 +1,5 @@
-import { readPage } from "./paging.js";
-import { TABLES } from "./tables.js";
+import { readPage } from "../records/paging.js";
+import { TABLES } from "../records/tables.js";
 
 const LAST_DELETED_FIRST = { keys: [`"deletedAt"`, "id", "collection"], direction: "desc" };
 

@@ -1,5 +1,5 @@
-import { readPage } from "./paging.js";
-import { insertRows } from "./recordRepository.js";
+import { readPage } from "../records/paging.js";
+import { insertRows } from "../records/recordRepository.js";
 
 const NEWEST_FIRST = { keys: ["id"], direction: "desc" };
 
