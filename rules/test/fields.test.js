@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import test from "node:test";
+import { test } from "node:test";
 import { check } from "../src/validation/check.js";
 import { dayField, emailField, requiredText, timeField } from "../src/validation/fields.js";
 

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import test from "node:test";
+import { test } from "node:test";
 import fc from "fast-check";
 import { CURRENCIES } from "../src/currencies.js";
 import { amountText, briefMoneyText, largestAmount, moneyText, parseMoney } from "../src/money.js";

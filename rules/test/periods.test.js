@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import test from "node:test";
+import { test } from "node:test";
 import { isPeriodTooLong, periodAround, shiftPeriod } from "../src/periods.js";
 
 const SUNDAY = 0;

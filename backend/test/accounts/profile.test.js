@@ -1,11 +1,9 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
-import { bodyOf, makeFirm } from "../support/firm.js";
-import { startTestApi } from "../support/testApi.js";
+import { test } from "node:test";
+import { newFirm } from "../support/fileApi.js";
+import { bodyOf } from "../support/firm.js";
 
-const api = await startTestApi();
-after(api.stop);
-const { agent } = await makeFirm(api.url);
+const { agent } = await newFirm();
 
 test("a user changes their name, workdays, time zone and muted notifications", async () => {
   const changes = { name: "Ana Peñalto", workdays: [2, 6], timeZone: "Europe/London", mutedNotifications: ["summary"] };

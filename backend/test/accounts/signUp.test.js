@@ -1,11 +1,9 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import { authCalls } from "../support/authCalls.js";
-import { bodyOf, makeFirm } from "../support/firm.js";
-import { startTestApi } from "../support/testApi.js";
+import { api, newFirm } from "../support/fileApi.js";
+import { bodyOf } from "../support/firm.js";
 
-const api = await startTestApi();
-after(api.stop);
 const { signUp, signIn, readMe } = authCalls(api);
 
 const FIRM = { organizationName: "Marsk & Sons", currency: "EUR" };
@@ -20,7 +18,7 @@ test("whoever creates an organization is its admin", async () => {
 });
 
 test("a new organization starts with four activity types and six stages", async () => {
-  const { types, stages } = await makeFirm(api.url);
+  const { types, stages } = await newFirm();
   assert.deepEqual(Object.keys(types), ["Call", "Meeting", "Follow-up", "Referral"]);
   assert.deepEqual(Object.keys(stages), ["New", "Contacted", "Fact-find", "Proposal", "Won", "Lost"]);
 });

@@ -1,16 +1,12 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import jwt from "jsonwebtoken";
 import { authCalls } from "../support/authCalls.js";
-import { makeClock } from "../support/clock.js";
-import { bodyOf, makeFirm } from "../support/firm.js";
-import { startTestApi } from "../support/testApi.js";
+import { api, clock, newFirm } from "../support/fileApi.js";
+import { bodyOf } from "../support/firm.js";
 
-const clock = makeClock();
-const api = await startTestApi({ now: clock.now });
-after(api.stop);
 const { signIn, refresh, signOut, readMe } = authCalls(api);
-const { agent } = await makeFirm(api.url);
+const { agent } = await newFirm();
 
 // A sign-in whose first refresh token has been replaced, because its successor has been used.
 async function signInAndRotateTwice() {

@@ -1,18 +1,14 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import { inspect } from "node:util";
 import { SCHEDULED_JOBS } from "../../src/job/schedule.js";
 import { EXPORT_TABLES } from "../../src/service/transfer/exportTables.js";
-import { makeClock } from "../support/clock.js";
-import { startTestApi } from "../support/testApi.js";
+import { api, clock } from "../support/fileApi.js";
 import { ACCESS_TABLE } from "./accessTable.js";
 import { badRequests } from "./generatedRequests.js";
 import { SAMPLE_REQUESTS, sendTo } from "./sampleRequests.js";
 import { makeScene } from "./scene.js";
 
-const clock = makeClock();
-const api = await startTestApi({ now: clock.now });
-after(api.stop);
 const scene = await makeScene(api.url);
 // No route stops an admin at the door, so their requests get furthest.
 const { admin } = scene;

@@ -1,15 +1,12 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { test } from "node:test";
 import { EXPORT_TABLES } from "../../src/service/transfer/exportTables.js";
-import { makeClock } from "../support/clock.js";
-import { startTestApi } from "../support/testApi.js";
+import { api } from "../support/fileApi.js";
 import { ACCESS_TABLE } from "./accessTable.js";
 import { fieldsOf } from "./inputSchemas.js";
 import { SAMPLE_REQUESTS, sendTo } from "./sampleRequests.js";
 import { makeScene, PRIVATE_WORD, secretsKeptFrom } from "./scene.js";
 
-const api = await startTestApi({ now: makeClock().now });
-after(api.stop);
 const scene = await makeScene(api.url);
 const { owner, team, task, goal, prospect, sale } = scene;
 

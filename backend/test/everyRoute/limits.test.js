@@ -1,13 +1,10 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
-import { makeClock } from "../support/clock.js";
-import { startTestApi } from "../support/testApi.js";
+import { test } from "node:test";
+import { api } from "../support/fileApi.js";
 import { ACCESS_TABLE } from "./accessTable.js";
 import { SAMPLE_REQUESTS, sendTo } from "./sampleRequests.js";
 import { makeScene } from "./scene.js";
 
-const api = await startTestApi({ now: makeClock().now });
-after(api.stop);
 const scene = await makeScene(api.url);
 
 // The last value that is allowed, the first that is not, and how the refusal names the limit.

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { THIS_WEEK } from "../support/clock.js";
 import { bodyOf, newAccount } from "../support/firm.js";
 import { sendRequest } from "../support/sendRequest.js";
 import { ADD_RECORD, addDeletedRecord, PRIVATE_WORD, PROSPECTS_FILE } from "./scene.js";
 
-const WEEK = { startDate: "2027-01-04", endDate: "2027-01-10" };
-
+const newGoal = () => ({ title: "Calls", metric: "activityCount", target: 10, ...THIS_WEEK });
+const newProspect = ({ stages }) => ({ prospectName: "Harbor", stageId: stages.New.id });
 const plain = () => ({});
 const newEntry = () => ({ body: { name: randomUUID() } });
 const fileForOwner = ({ owner }) => ({ query: { ownerId: owner.id }, body: PROSPECTS_FILE });
@@ -47,17 +48,8 @@ export const SAMPLE_REQUESTS = {
   "POST /notifications/read": () => ({ body: { ids: [randomUUID()] } }),
 
   ...recordRequests("/tasks", "task", () => ({ title: "Send forms" }), { status: "done" }),
-  ...recordRequests("/goals", "goal", () => ({ title: "Calls", metric: "activityCount", target: 10, ...WEEK }), {
-    target: 5
-  }),
-  ...recordRequests(
-    "/pipeline-items",
-    "prospect",
-    ({ stages }) => ({ prospectName: "Harbor", stageId: stages.New.id }),
-    {
-      company: "Harbor Dental"
-    }
-  ),
+  ...recordRequests("/goals", "goal", newGoal, { target: 5 }),
+  ...recordRequests("/pipeline-items", "prospect", newProspect, { company: "Harbor Dental" }),
   ...recordRequests("/production", "sale", () => ({ amount: 250000, date: "2027-01-05" }), { date: "2027-01-06" }),
   "GET /stage-changes": plain,
   "GET /activity-log": ({ task }) => ({ query: { recordId: task.id } }),

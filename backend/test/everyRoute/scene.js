@@ -1,5 +1,5 @@
 import { bodyOf, makeFirm } from "../support/firm.js";
-import { addGoal, addProspect, addSale, addTask } from "../support/recordsApi.js";
+import { addGoal, addProspect, addSale, addTask } from "../support/records.js";
 
 // Each text and amount that is for the owner and those who oversee them holds one of these.
 export const PRIVATE_WORD = "confidential";

@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
-import { makeClock } from "../support/clock.js";
+import { test } from "node:test";
+import { api } from "../support/fileApi.js";
 import { newAccount } from "../support/firm.js";
-import { newKey } from "../support/recordsApi.js";
-import { startTestApi } from "../support/testApi.js";
+import { newKey } from "../support/records.js";
 import { ACCESS_TABLE } from "./accessTable.js";
 import { SAMPLE_REQUESTS, sendTo } from "./sampleRequests.js";
 import { makeScene } from "./scene.js";
@@ -11,8 +10,6 @@ import { makeScene } from "./scene.js";
 // A repeat may open another sign-in, and may take a turn at the counter that it does not use.
 const TABLES_THAT_MAY_CHANGE = ["sign_ins", "refresh_tokens", "sync_counters"];
 
-const api = await startTestApi({ now: makeClock().now });
-after(api.stop);
 const scene = await makeScene(api.url);
 
 const tables = await api

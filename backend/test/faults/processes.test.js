@@ -5,7 +5,7 @@ import { runOnce } from "graphile-worker";
 import { workerOptions } from "../../src/job/startJobs.js";
 import { bodyOf, makeFirm } from "../support/firm.js";
 import { cutConnections, duringOutage } from "../support/outages.js";
-import { itemsOf } from "../support/recordsApi.js";
+import { itemsOf } from "../support/records.js";
 import { sendRequest } from "../support/sendRequest.js";
 import { startServerProcess } from "../support/serverProcess.js";
 import { startTestApi, TEST_ENV } from "../support/testApi.js";

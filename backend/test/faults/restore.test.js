@@ -3,7 +3,7 @@ import { execFileSync, spawnSync } from "node:child_process";
 import { after, test } from "node:test";
 import { authCalls } from "../support/authCalls.js";
 import { bodyOf, makeFirm } from "../support/firm.js";
-import { addTask, pull } from "../support/recordsApi.js";
+import { addTask, pull } from "../support/records.js";
 import { createEmptyDatabase } from "../support/scratchDatabase.js";
 import { commandPath } from "../support/serverProcess.js";
 import { startTestApi } from "../support/testApi.js";

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { bodyOf } from "../support/firm.js";
-import { newKey } from "../support/recordsApi.js";
+import { newKey } from "../support/records.js";
 
 const FAULT_COUNT = Number(process.env.FAULTS ?? 3);
 const WRITER_COUNT = 6;
@@ -10,7 +10,7 @@ const MOST_TRIES = 200;
 const SERVER_GONE = ["ECONNREFUSED", "ECONNRESET", "EPIPE"];
 
 // As a phone does: it sends again after a lost connection or a 503. Any other failure, a 500 included, is thrown.
-export async function untilAnswered(send) {
+async function untilAnswered(send) {
   for (let tries = 0; tries < MOST_TRIES; tries += 1) {
     const answer = await send().catch((error) => (SERVER_GONE.includes(error.code) ? null : Promise.reject(error)));
     if (answer && answer.status !== 503) return bodyOf(answer);

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import test from "node:test";
+import { test } from "node:test";
 import { bodyOf } from "../support/firm.js";
-import { setUpGoalTests } from "./goalSetup.js";
+import { withGoalFirm } from "./goalSetup.js";
 
-const world = setUpGoalTests();
+const firm = withGoalFirm();
 
 async function titlesOf(person, query) {
   const { items } = await bodyOf(person.get(`/goals?${query}`));
@@ -12,44 +12,44 @@ async function titlesOf(person, query) {
 }
 
 async function addGoalsOfEveryAge(person) {
-  await world.goal(person, { title: "Ended", startDate: "2026-12-28", endDate: "2027-01-03" });
-  await world.goal(person, { title: "Running" });
-  await world.goal(person, { title: "Upcoming", startDate: "2027-01-11", endDate: "2027-01-17" });
-  await world.goal(person, { title: "Archived", endDate: "2027-01-31", status: "archived" });
+  await firm.addGoal(person, { title: "Ended", startDate: "2026-12-28", endDate: "2027-01-03" });
+  await firm.addGoal(person, { title: "Running" });
+  await firm.addGoal(person, { title: "Upcoming", startDate: "2027-01-11", endDate: "2027-01-17" });
+  await firm.addGoal(person, { title: "Archived", endDate: "2027-01-31", status: "archived" });
 }
 
 test("a manager sets a goal for an agent", async () => {
-  const { status, body } = await world.addGoal(world.manager, { ownerId: world.agent.id });
-  assert.deepEqual([status, body.ownerId, body.createdBy], [201, world.agent.id, world.manager.id]);
+  const { status, body } = await firm.postGoal(firm.manager, { ownerId: firm.agent.id });
+  assert.deepEqual([status, body.ownerId, body.createdBy], [201, firm.agent.id, firm.manager.id]);
 });
 
 test("an agent cannot set a goal for a colleague", async () => {
-  assert.equal((await world.addGoal(world.agent, { ownerId: world.colleague.id })).status, 403);
+  assert.equal((await firm.postGoal(firm.agent, { ownerId: firm.colleague.id })).status, 403);
 });
 
 test("an agent cannot lower a target that their manager set", async () => {
-  const goal = await world.goal(world.manager, { ownerId: world.agent.id, target: 100 });
-  assert.equal((await world.agent.patch(`/goals/${goal.id}`, { target: 1 })).status, 403);
+  const goal = await firm.addGoal(firm.manager, { ownerId: firm.agent.id, target: 100 });
+  assert.equal((await firm.agent.patch(`/goals/${goal.id}`, { target: 1 })).status, 403);
 });
 
 test("an agent cannot delete a goal that their manager set", async () => {
-  const goal = await world.goal(world.manager, { ownerId: world.agent.id });
-  assert.equal((await world.agent.delete(`/goals/${goal.id}`)).status, 403);
+  const goal = await firm.addGoal(firm.manager, { ownerId: firm.agent.id });
+  assert.equal((await firm.agent.delete(`/goals/${goal.id}`)).status, 403);
 });
 
 test("a manager may change a goal that an agent set", async () => {
-  const goal = await world.goal(world.agent);
-  assert.equal((await world.manager.patch(`/goals/${goal.id}`, { target: 50 })).body.target, 50);
+  const goal = await firm.addGoal(firm.agent);
+  assert.equal((await firm.manager.patch(`/goals/${goal.id}`, { target: 50 })).body.target, 50);
 });
 
 test("a colleague sees nothing of an agent's goal", async () => {
-  const goal = await world.goal(world.agent);
-  assert.equal((await world.colleague.get(`/goals/${goal.id}`)).status, 404);
-  assert.deepEqual(await titlesOf(world.colleague, `ownerId=${world.agent.id}`), []);
+  const goal = await firm.addGoal(firm.agent);
+  assert.equal((await firm.colleague.get(`/goals/${goal.id}`)).status, 404);
+  assert.deepEqual(await titlesOf(firm.colleague, `ownerId=${firm.agent.id}`), []);
 });
 
 test("a production goal keeps no activity type", async () => {
-  assert.equal((await world.goal(world.agent, { metric: "productionCount" })).activityTypeId, null);
+  assert.equal((await firm.addGoal(firm.agent, { metric: "productionCount" })).activityTypeId, null);
 });
 
 for (const [what, fields, field] of [
@@ -64,7 +64,7 @@ for (const [what, fields, field] of [
   ["an unknown activity type", { activityTypeId: randomUUID() }, "activityTypeId"]
 ]) {
   test(`${what} is refused, naming the field`, async () => {
-    const { status, body } = await world.addGoal(world.agent, fields);
+    const { status, body } = await firm.postGoal(firm.agent, fields);
     assert.deepEqual([status, Object.keys(body.fields)], [400, [field]]);
   });
 }
@@ -78,28 +78,28 @@ for (const [query, titles] of [
   ["status=missed", ["Ended"]]
 ]) {
   test(`/goals?${query} lists ${titles.join(", ")}`, async () => {
-    await addGoalsOfEveryAge(world.agent);
-    assert.deepEqual(await titlesOf(world.agent, query), titles);
+    await addGoalsOfEveryAge(firm.agent);
+    assert.deepEqual(await titlesOf(firm.agent, query), titles);
   });
 }
 
 test("the next page goes on where the last one ended", async () => {
-  await addGoalsOfEveryAge(world.agent);
-  const { next } = await bodyOf(world.agent.get("/goals?limit=3"));
-  assert.deepEqual(await titlesOf(world.agent, `after=${next}`), ["Ended"]);
+  await addGoalsOfEveryAge(firm.agent);
+  const { next } = await bodyOf(firm.agent.get("/goals?limit=3"));
+  assert.deepEqual(await titlesOf(firm.agent, `after=${next}`), ["Ended"]);
 });
 
 test("a manager reads an agent's day totals", async () => {
-  await world.call(world.agent);
-  const { dayTotals } = await bodyOf(world.manager.get(`/users/${world.agent.id}/day-totals`));
-  assert.deepEqual(dayTotals, { "2027-01-07": { done: { [world.types.Call.id]: 1 }, amount: 0, sales: 0 } });
+  await firm.addCall(firm.agent);
+  const { dayTotals } = await bodyOf(firm.manager.get(`/users/${firm.agent.id}/day-totals`));
+  assert.deepEqual(dayTotals, { "2027-01-07": { done: { [firm.types.Call.id]: 1 }, amount: 0, sales: 0 } });
 });
 
 test("day totals come with their owner's today", async () => {
-  const agent = await world.addUser({ timeZone: "Asia/Tokyo" });
-  assert.equal((await world.admin.get(`/users/${agent.id}/day-totals`)).body.today, "2027-01-08");
+  const agent = await firm.addUser({ timeZone: "Asia/Tokyo" });
+  assert.equal((await firm.admin.get(`/users/${agent.id}/day-totals`)).body.today, "2027-01-08");
 });
 
 test("a colleague cannot read an agent's day totals", async () => {
-  assert.equal((await world.colleague.get(`/users/${world.agent.id}/day-totals`)).status, 404);
+  assert.equal((await firm.colleague.get(`/users/${firm.agent.id}/day-totals`)).status, 404);
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import test from "node:test";
+import { test } from "node:test";
 import { eachDay } from "@fieldpace/rules/days";
 import { actualOf, goalGains } from "@fieldpace/rules/goals/actual";
 import { buildDayTotals } from "@fieldpace/rules/goals/dayTotals";
@@ -10,18 +10,20 @@ import fc from "fast-check";
 import { refreshGoalStatuses } from "../../src/service/goals/goalStatusService.js";
 import { insertRecords, newRecord } from "../../src/service/records/saveRecords.js";
 import { writeAsUser } from "../../src/service/records/writes.js";
+import { api, clock } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { setUpGoalTests } from "./goalSetup.js";
+import { pull } from "../support/records.js";
+import { withGoalFirm } from "./goalSetup.js";
 
 const TODAY = "2027-01-07";
 
-const world = setUpGoalTests();
+const firm = withGoalFirm();
 
 function anyRecords() {
   const day = fc.constantFrom(...eachDay("2027-01-04", "2027-01-09"));
-  const ownerId = fc.constantFrom(world.agent.id, world.agent.id, world.colleague.id);
-  const activityTypeId = fc.constantFrom(null, world.types.Call.id, world.types.Meeting.id, world.types.Referral.id);
-  const deletedAt = fc.constantFrom(null, null, null, world.time);
+  const ownerId = fc.constantFrom(firm.agent.id, firm.agent.id, firm.colleague.id);
+  const activityTypeId = fc.constantFrom(null, firm.types.Call.id, firm.types.Meeting.id, firm.types.Referral.id);
+  const deletedAt = fc.constantFrom(null, null, null, clock.time);
   const several = (record) => fc.array(record, { minLength: 3, maxLength: 25, size: "max" });
 
   const task = fc
@@ -43,7 +45,7 @@ function anyRecords() {
 }
 
 function replaceRecords(records) {
-  return writeAsUser(world.api.context, world.admin, async (write) => {
+  return writeAsUser(api.context, firm.admin, async (write) => {
     for (const [collection, rows] of Object.entries(records)) {
       const newRecords = rows.map((fields) => newRecord(write, { ...fields, id: randomUUID() }));
       await write.trx(collection).delete();
@@ -54,7 +56,7 @@ function replaceRecords(records) {
 }
 
 async function figuresOnPhone(person) {
-  const { changes } = await bodyOf(person.get("/sync"));
+  const { changes } = await pull(person);
   const dayTotals = buildDayTotals(changes.tasks, changes.production);
   const goals = changes.goals.map((goal) => {
     const actual = actualOf(goalGains(goal, dayTotals, changes.activityTypes));
@@ -70,11 +72,11 @@ async function figuresOnServer(person) {
 }
 
 test("the server's SQL and the phone's rules give the same progress", async () => {
-  await bodyOf(world.admin.patch(`/activity-types/${world.types.Referral.id}`, { countsAsActivity: false }));
+  await bodyOf(firm.admin.patch(`/activity-types/${firm.types.Referral.id}`, { countsAsActivity: false }));
 
   const property = fc.asyncProperty(anyRecords(), async (records) => {
     await replaceRecords(records);
-    assert.deepEqual(await figuresOnServer(world.agent), await figuresOnPhone(world.agent));
+    assert.deepEqual(await figuresOnServer(firm.agent), await figuresOnPhone(firm.agent));
   });
   await fc.assert(property, { seed: 2027, numRuns: 40 });
 });

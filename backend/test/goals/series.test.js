@@ -1,22 +1,23 @@
 import assert from "node:assert/strict";
-import test from "node:test";
+import { test } from "node:test";
 import { extendGoalSeries } from "../../src/service/goals/seriesService.js";
+import { api, clock } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { setUpGoalTests } from "./goalSetup.js";
+import { withGoalFirm } from "./goalSetup.js";
 
-const world = setUpGoalTests();
+const firm = withGoalFirm();
 
 function weeklyGoal(fields) {
-  return world.goal(world.manager, { ownerId: world.agent.id, repeat: "week", target: 100, ...fields });
+  return firm.addGoal(firm.manager, { ownerId: firm.agent.id, repeat: "week", target: 100, ...fields });
 }
 
 function change(goal, changes) {
-  return bodyOf(world.manager.patch(`/goals/${goal.id}`, changes));
+  return bodyOf(firm.manager.patch(`/goals/${goal.id}`, changes));
 }
 
 // The agent's goals, oldest first.
 async function periods() {
-  const { items } = await bodyOf(world.admin.get(`/goals?ownerId=${world.agent.id}`));
+  const { items } = await bodyOf(firm.admin.get(`/goals?ownerId=${firm.agent.id}`));
   return items.reverse();
 }
 
@@ -25,8 +26,8 @@ async function each(field) {
 }
 
 function runJobOn(day) {
-  world.time = `${day}T05:00:00.000Z`;
-  return extendGoalSeries(world.api.context);
+  clock.time = `${day}T05:00:00.000Z`;
+  return extendGoalSeries(api.context);
 }
 
 test("a repeating goal has its next period at once", async () => {
@@ -54,12 +55,12 @@ test("the job makes each period once, with two servers running it", async () => 
 test("every period has the series' creator", async () => {
   await weeklyGoal();
   await runJobOn("2027-01-11");
-  assert.deepEqual(await each("createdBy"), Array(3).fill(world.manager.id));
+  assert.deepEqual(await each("createdBy"), Array(3).fill(firm.manager.id));
 });
 
 test("a deleted period is not made again, and the series goes on", async () => {
   await weeklyGoal();
-  await bodyOf(world.manager.delete(`/goals/${(await periods())[1].id}`));
+  await bodyOf(firm.manager.delete(`/goals/${(await periods())[1].id}`));
   await runJobOn("2027-01-08");
   await runJobOn("2027-01-11");
   assert.deepEqual(await each("startDate"), ["2027-01-04", "2027-01-18"]);
@@ -67,7 +68,7 @@ test("a deleted period is not made again, and the series goes on", async () => {
 
 test("no period is made for a deactivated user", async () => {
   await weeklyGoal();
-  await bodyOf(world.admin.patch(`/users/${world.agent.id}`, { active: false }));
+  await bodyOf(firm.admin.patch(`/users/${firm.agent.id}`, { active: false }));
   await runJobOn("2027-01-11");
   assert.deepEqual(await each("startDate"), ["2027-01-04", "2027-01-11"]);
 });
@@ -107,7 +108,7 @@ test("renaming a series keeps a later period's own target", async () => {
 
 test("an offline edit of the series does not undo a later edit of one period", async () => {
   const goal = await weeklyGoal();
-  world.time = "2027-01-08T15:00:00.000Z";
+  clock.time = "2027-01-08T15:00:00.000Z";
   await change((await periods())[1], { target: 40, isException: true });
   await change(goal, { target: 150, updatedAt: "2027-01-07T16:00:00.000Z" });
   assert.deepEqual(await each("target"), [150, 40]);
@@ -121,7 +122,7 @@ test("correcting a past period changes no other", async () => {
 });
 
 test("a new owner takes the series along", async () => {
-  await change(await weeklyGoal({ ownerId: world.colleague.id }), { ownerId: world.agent.id });
+  await change(await weeklyGoal({ ownerId: firm.colleague.id }), { ownerId: firm.agent.id });
   await runJobOn("2027-01-11");
   assert.equal((await periods()).length, 3);
 });
@@ -153,8 +154,8 @@ test("a weekly goal that becomes monthly is followed by a month", async () => {
 });
 
 test("an agent cannot stop a series that has passed to a colleague", async () => {
-  const goal = await world.goal(world.agent, { repeat: "week" });
-  const next = await change((await periods())[1], { ownerId: world.colleague.id });
-  await bodyOf(world.agent.patch(`/goals/${goal.id}`, { repeat: null }));
-  assert.equal((await world.reread(next)).repeat, "week");
+  const goal = await firm.addGoal(firm.agent, { repeat: "week" });
+  const next = await change((await periods())[1], { ownerId: firm.colleague.id });
+  await bodyOf(firm.agent.patch(`/goals/${goal.id}`, { repeat: null }));
+  assert.equal((await firm.reread(next)).repeat, "week");
 });

@@ -3,12 +3,14 @@ import { mock, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createLogger } from "../../src/config/logger.js";
 import { startJobs } from "../../src/job/startJobs.js";
-import { api, create, inboxOf, newFirm, runJobs } from "./setUp.js";
+import { api, newFirm } from "../support/fileApi.js";
+import { addTask } from "../support/records.js";
+import { inboxOf, runJobs } from "./notificationSetup.js";
 
 const quietLogger = () => createLogger("silent");
 
 async function assignTask({ manager, agent }, title = "Send forms") {
-  await create(manager, "/tasks", { title, ownerId: agent.id });
+  await addTask(manager, { title, ownerId: agent.id });
 }
 
 // More rounds than any job has tries, each without the wait that the queue leaves between tries.

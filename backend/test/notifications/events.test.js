@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { notifyTaskAssigned } from "../../src/service/notifications/notify.js";
-import { api, create, editTask, inboxOf, newFirm, runJobs } from "./setUp.js";
+import { api, newFirm } from "../support/fileApi.js";
+import { addGoal, addTask, newKey } from "../support/records.js";
+import { editTask, inboxOf, runJobs } from "./notificationSetup.js";
 
 const DONE = { status: "done", completedAt: "2027-01-07T15:00:00Z" };
 
@@ -12,15 +14,14 @@ async function deliveredTo(person) {
 }
 
 async function reachGoal({ agent, types }) {
-  const week = { startDate: "2027-01-04", endDate: "2027-01-10" };
-  const goal = await create(agent, "/goals", { title: "One call", metric: "activityCount", target: 1, ...week });
-  const call = await create(agent, "/tasks", { title: "Call", activityTypeId: types.Call.id, ...DONE });
+  const goal = await addGoal(agent, { title: "One call", metric: "activityCount", target: 1 });
+  const call = await addTask(agent, { title: "Call", activityTypeId: types.Call.id, ...DONE });
   return { goal, call };
 }
 
 test("an assigned task tells its owner who assigned it and its title, and not its notes", async () => {
   const { manager, agent } = await newFirm();
-  const task = await create(manager, "/tasks", { title: "Call Harbor Dental", notes: "Private", ownerId: agent.id });
+  const task = await addTask(manager, { title: "Call Harbor Dental", notes: "Private", ownerId: agent.id });
 
   assert.deepEqual(await deliveredTo(agent), [
     { kind: "assigned", title: "Max Manager assigned you a task", body: "Call Harbor Dental", recordId: task.id }
@@ -29,14 +30,14 @@ test("an assigned task tells its owner who assigned it and its title, and not it
 
 test("a task that one makes for oneself sends nothing", async () => {
   const { agent } = await newFirm();
-  await create(agent, "/tasks", { title: "Send forms" });
+  await addTask(agent, { title: "Send forms" });
 
   assert.deepEqual(await deliveredTo(agent), []);
 });
 
 test("a reassigned task notifies its new owner alone", async () => {
   const { manager, agent, colleague } = await newFirm();
-  await editTask(manager, await create(agent, "/tasks", { title: "Send forms" }), { ownerId: colleague.id });
+  await editTask(manager, await addTask(agent, { title: "Send forms" }), { ownerId: colleague.id });
 
   assert.equal((await deliveredTo(colleague)).length, 1);
   assert.equal((await deliveredTo(agent)).length, 0);
@@ -44,7 +45,7 @@ test("a reassigned task notifies its new owner alone", async () => {
 
 test("a handover of several tasks sends one notification", async () => {
   const { admin, manager, agent, colleague } = await newFirm();
-  for (const title of ["Send forms", "Book review"]) await create(agent, "/tasks", { title });
+  for (const title of ["Send forms", "Book review"]) await addTask(agent, { title });
   await admin.patch(`/users/${agent.id}`, { active: false });
   await manager.post(`/users/${agent.id}/handover`, { newOwnerId: colleague.id, goals: "archive" });
 
@@ -56,7 +57,7 @@ test("a handover of several tasks sends one notification", async () => {
 test("an assignment that is sent twice notifies once", async () => {
   const { manager, agent } = await newFirm();
   const task = { id: randomUUID(), title: "Send forms", ownerId: agent.id, updatedAt: "2027-01-07T15:00:00Z" };
-  const headers = { "Idempotency-Key": randomUUID() };
+  const headers = newKey();
   await manager.post("/tasks", task, headers);
   await manager.post("/tasks", task, headers);
 
@@ -93,7 +94,7 @@ test("a goal that is reached, lost and reached again is congratulated once", asy
 test("a kind that the user has muted is not sent, and the others are", async () => {
   const firm = await newFirm();
   await firm.agent.patch("/me", { mutedNotifications: ["assigned"] });
-  await create(firm.manager, "/tasks", { title: "Send forms", ownerId: firm.agent.id });
+  await addTask(firm.manager, { title: "Send forms", ownerId: firm.agent.id });
   await reachGoal(firm);
 
   const kinds = (await deliveredTo(firm.agent)).map(({ kind }) => kind);
@@ -102,7 +103,7 @@ test("a kind that the user has muted is not sent, and the others are", async () 
 
 test("a user who is deactivated before the job runs is sent nothing", async () => {
   const { admin, manager, agent } = await newFirm();
-  await create(manager, "/tasks", { title: "Send forms", ownerId: agent.id });
+  await addTask(manager, { title: "Send forms", ownerId: agent.id });
   await admin.patch(`/users/${agent.id}`, { active: false });
   await runJobs();
 

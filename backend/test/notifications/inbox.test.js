@@ -2,15 +2,16 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { trimInboxes } from "../../src/service/notifications/inboxService.js";
+import { api, clock, newFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { api, inboxOf, newFirm, setClock } from "./setUp.js";
+import { pull } from "../support/records.js";
+import { inboxOf } from "./notificationSetup.js";
 
 async function firmWithMessage() {
   const firm = await newFirm();
   await api.context.push.send(firm.agent.id, "First", "Body");
-  const { changes, cursor } = await bodyOf(firm.agent.get("/sync"));
-  const pull = () => bodyOf(firm.agent.get(`/sync?since=${encodeURIComponent(cursor)}`));
-  return { ...firm, message: changes.notifications[0], pull };
+  const { changes, cursor } = await pull(firm.agent);
+  return { ...firm, message: changes.notifications[0], cursor };
 }
 
 const userIdsOf = (pushToken) => api.db("devices").where({ pushToken }).pluck("userId");
@@ -22,7 +23,7 @@ async function register(person, pushToken = randomUUID()) {
 
 test("the inbox is listed newest first, a page at a time", async () => {
   const { agent } = await firmWithMessage();
-  setClock("2027-01-07T15:01:00Z");
+  clock.time = "2027-01-07T15:01:00Z";
   await api.context.push.send(agent.id, "Second", "Body");
 
   const first = await bodyOf(agent.get("/notifications?limit=1"));
@@ -37,10 +38,12 @@ test("not even an admin reads another user's inbox", async () => {
 });
 
 test("a message that is marked read syncs as read", async () => {
-  const { agent, message, pull } = await firmWithMessage();
+  const { agent, message, cursor } = await firmWithMessage();
   await agent.post("/notifications/read", { ids: [message.id] });
 
-  assert.deepEqual((await pull()).changes.notifications, [{ ...message, readAt: "2027-01-07T15:00:00.000Z" }]);
+  assert.deepEqual((await pull(agent, cursor)).changes.notifications, [
+    { ...message, readAt: "2027-01-07T15:00:00.000Z" }
+  ]);
 });
 
 test("another user's message cannot be marked read", async () => {
@@ -52,19 +55,19 @@ test("another user's message cannot be marked read", async () => {
 
 test("a message is kept for 30 days", async () => {
   const { agent, message } = await firmWithMessage();
-  setClock("2027-02-06T15:00:00Z");
+  clock.time = "2027-02-06T15:00:00Z";
   await trimInboxes(api.context);
 
   assert.deepEqual(await inboxOf(agent), [message]);
 });
 
 test("an older message is trimmed, and phones are told to drop it", async () => {
-  const { agent, message, pull } = await firmWithMessage();
-  setClock("2027-02-06T15:01:00Z");
+  const { agent, message, cursor } = await firmWithMessage();
+  clock.time = "2027-02-06T15:01:00Z";
   await trimInboxes(api.context);
 
   assert.deepEqual(await inboxOf(agent), []);
-  assert.deepEqual((await pull()).removed.notifications, [message.id]);
+  assert.deepEqual((await pull(agent, cursor)).removed.notifications, [message.id]);
 });
 
 test("a phone's token passes to the last user who registers it", async () => {

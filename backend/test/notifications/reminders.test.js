@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { workerOptions } from "../../src/job/startJobs.js";
-import { api, create, editTask, inboxOf, newFirm, runJobs, runMinute, setClock } from "./setUp.js";
+import { api, clock, newFirm } from "../support/fileApi.js";
+import { addTask } from "../support/records.js";
+import { editTask, inboxOf, runJobs, runMinute } from "./notificationSetup.js";
 
 // A time of day in New York.
 const at = (time) => `2027-01-07T${time}:00-05:00`;
 
 async function firmWithTaskAtTwo() {
   const firm = await newFirm();
-  const task = await create(firm.agent, "/tasks", { title: "Annual review", notes: "Private", dueAt: at("14:00") });
+  const task = await addTask(firm.agent, { title: "Annual review", notes: "Private", dueAt: at("14:00") });
   return { ...firm, task };
 }
 
@@ -42,7 +44,7 @@ test("a reminder that fell due while no server ran goes out when one starts", as
 
 test("the jobs that the schedule names send the reminder", async () => {
   const { agent } = await firmWithTaskAtTwo();
-  setClock(at("13:45"));
+  clock.time = at("13:45");
   for (const { task } of workerOptions(api.context).parsedCronItems) {
     await api.db.raw("select graphile_worker.add_job(?)", [task]);
   }

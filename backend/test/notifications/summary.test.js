@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { create, inboxOf, newFirm, runMinute } from "./setUp.js";
+import { newFirm } from "../support/fileApi.js";
+import { addGoal, addTask } from "../support/records.js";
+import { inboxOf, runMinute } from "./notificationSetup.js";
 
 const FRIDAY_AT_EIGHT = "2027-01-08T13:00:00.000Z";
 
@@ -50,11 +52,10 @@ test("managers get no summary", async () => {
 test("the summary counts the day's tasks in the agent's zone, and gives today's number", async () => {
   const { agent, types } = await newFirm();
   const calls = { title: "Calls", activityTypeId: types.Call.id };
-  const week = { startDate: "2027-01-04", endDate: "2027-01-10" };
-  await create(agent, "/goals", { ...calls, ...week, metric: "activityCount", target: 10 });
-  await create(agent, "/tasks", { ...calls, status: "done", completedAt: "2027-01-07T09:00:00-05:00" });
-  await create(agent, "/tasks", { title: "Overdue", dueAt: "2027-01-07T23:00:00-05:00" });
-  await create(agent, "/tasks", { title: "Late today", dueAt: "2027-01-08T23:00:00-05:00" });
+  await addGoal(agent, { ...calls, metric: "activityCount", target: 10 });
+  await addTask(agent, { ...calls, status: "done", completedAt: "2027-01-07T09:00:00-05:00" });
+  await addTask(agent, { title: "Overdue", dueAt: "2027-01-07T23:00:00-05:00" });
+  await addTask(agent, { title: "Late today", dueAt: "2027-01-08T23:00:00-05:00" });
   await runMinute(FRIDAY_AT_EIGHT);
 
   const [summary] = await inboxOf(agent, "summary");

@@ -1,15 +1,13 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
-import { itemsOf, makePipelineFirm, startPipelineApi, TODAY, winOf } from "./pipelineFirm.js";
-
-const api = await startPipelineApi();
-after(() => api.stop());
+import { test } from "node:test";
+import { itemsOf } from "../support/records.js";
+import { newPipelineFirm, TODAY, winOf } from "./pipelineSetup.js";
 
 const SECRET = "Zebulon";
 const AMOUNT = 987654321;
 const LAST_WEEK = "2027-01-20";
 
-const firm = await makePipelineFirm(api);
+const firm = await newPipelineFirm();
 const { agent, colleague, stages } = firm;
 const prospect = await firm.addProspect({ prospectName: SECRET, notes: SECRET, expectedValue: AMOUNT });
 const sale = await firm.addSale(winOf(prospect, { amount: AMOUNT, productType: SECRET }));
@@ -65,7 +63,7 @@ test("no list shows the manager of another team any part of it", async () => {
 });
 
 test("no list shows another organization's admin any part of it", async () => {
-  assert.deepEqual(await listsThatShowIt((await makePipelineFirm(api)).admin), []);
+  assert.deepEqual(await listsThatShowIt((await newPipelineFirm()).admin), []);
 });
 
 for (const page of ["day-totals", "one-on-one"]) {

@@ -1,14 +1,13 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
 import { randomUUID } from "node:crypto";
+import { beforeEach, test } from "node:test";
 import { bodyOf } from "../support/firm.js";
-import { itemsOf, makePipelineFirm, startPipelineApi, TODAY } from "./pipelineFirm.js";
+import { itemsOf, newKey, pull } from "../support/records.js";
+import { newPipelineFirm, TODAY } from "./pipelineSetup.js";
 
-const api = await startPipelineApi();
 let firm;
 
-beforeEach(async () => (firm = await makePipelineFirm(api)));
-after(() => api.stop());
+beforeEach(async () => (firm = await newPipelineFirm()));
 
 const USD_CAP = 100_000_000_000;
 
@@ -17,7 +16,7 @@ async function amountsListed(params) {
 }
 
 async function syncedGoalStatus() {
-  return (await bodyOf(firm.agent.get("/sync"))).changes.goals[0].status;
+  return (await pull(firm.agent)).changes.goals[0].status;
 }
 
 function addJanuaryGoal(metric, target) {
@@ -39,7 +38,7 @@ for (const amount of [USD_CAP + 1, -5, 19.99, "1999", null]) {
 
 test("a sale that is sent again after a lost answer is one record", async () => {
   const sale = { id: randomUUID(), amount: 250000, date: TODAY };
-  const headers = { "Idempotency-Key": randomUUID() };
+  const headers = newKey();
   await firm.agent.post("/production", sale, headers);
   await firm.agent.post("/production", sale, headers);
 
@@ -47,7 +46,7 @@ test("a sale that is sent again after a lost answer is one record", async () => 
 });
 
 test("in Denver, production dated 1 March is listed in March", async () => {
-  firm = await makePipelineFirm(api, { timeZone: "America/Denver" });
+  firm = await newPipelineFirm({ timeZone: "America/Denver" });
   const sale = await firm.addSale({ date: "2027-03-01" });
 
   assert.equal(sale.date, "2027-03-01");

@@ -1,13 +1,12 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { beforeEach, test } from "node:test";
 import { bodyOf } from "../support/firm.js";
-import { itemsOf, makePipelineFirm, MONDAY, startPipelineApi, TUESDAY, winOf } from "./pipelineFirm.js";
+import { itemsOf } from "../support/records.js";
+import { MONDAY, newPipelineFirm, TUESDAY, winOf } from "./pipelineSetup.js";
 
-const api = await startPipelineApi();
 let firm;
 
-beforeEach(async () => (firm = await makePipelineFirm(api)));
-after(() => api.stop());
+beforeEach(async () => (firm = await newPipelineFirm()));
 
 const LAST_MONTH = "2026-12-15T15:00:00.000Z";
 

@@ -1,14 +1,13 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { beforeEach, test } from "node:test";
 import { prospectMatcher } from "@fieldpace/rules/search";
 import fc from "fast-check";
-import { itemsOf, makePipelineFirm, startPipelineApi } from "./pipelineFirm.js";
+import { itemsOf } from "../support/records.js";
+import { newPipelineFirm } from "./pipelineSetup.js";
 
-const api = await startPipelineApi();
 let firm;
 
-beforeEach(async () => (firm = await makePipelineFirm(api)));
-after(() => api.stop());
+beforeEach(async () => (firm = await newPipelineFirm()));
 
 const SEED = 3;
 const AWKWARD = [..."aAñNeÉłLßsİıΣς'’%_\\?:50-( \n", "e\u0301", "😀", "ﬁ", "won", "ew"];

@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { beforeEach, test } from "node:test";
 import { insertImportedProspects } from "../../src/service/pipeline/importProspects.js";
 import { writeAsUser } from "../../src/service/records/writes.js";
-import { bodyOf } from "../support/firm.js";
-import { itemsOf, makePipelineFirm, MONDAY, startPipelineApi, TUESDAY, WEDNESDAY } from "./pipelineFirm.js";
+import { api } from "../support/fileApi.js";
+import { itemsOf, pull } from "../support/records.js";
+import { MONDAY, newPipelineFirm, TUESDAY, WEDNESDAY } from "./pipelineSetup.js";
 
-const api = await startPipelineApi();
 let firm;
 
-beforeEach(async () => (firm = await makePipelineFirm(api)));
-after(() => api.stop());
+beforeEach(async () => (firm = await newPipelineFirm()));
 
 function historyOf(prospect, person = firm.manager) {
   return itemsOf(person, "/stage-changes", { pipelineItemId: prospect.id });
@@ -65,11 +64,11 @@ test("a move that arrives after a change of owner is credited to the owner at it
 test("a prospect's history leaves its former owner's phone and arrives on the new owner's", async () => {
   const prospect = await firm.addProspect();
   const [{ id }] = await historyOf(prospect);
-  const { cursor } = await bodyOf(firm.agent.get("/sync"));
+  const { cursor } = await pull(firm.agent);
   await firm.change(prospect, { ownerId: firm.colleague.id }, firm.manager);
 
-  const former = await bodyOf(firm.agent.get(`/sync?since=${cursor}`));
-  const next = await bodyOf(firm.colleague.get("/sync"));
+  const former = await pull(firm.agent, cursor);
+  const next = await pull(firm.colleague);
   assert.deepEqual(former.removed.stageChanges, [id]);
   assert.deepEqual(
     next.changes.stageChanges.map((move) => [move.id, move.ownerId]),
@@ -97,7 +96,7 @@ test("of imported prospects, only the open ones start a history", async () => {
 });
 
 test("another organization's stage is refused", async () => {
-  const other = await makePipelineFirm(api);
+  const other = await newPipelineFirm();
   const { status, body } = await firm.agent.post("/pipeline-items", {
     prospectName: "Kim",
     stageId: other.stages.New.id

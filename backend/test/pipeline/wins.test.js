@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
-import { bodyOf } from "../support/firm.js";
-import { itemsOf, makePipelineFirm, startPipelineApi, winOf } from "./pipelineFirm.js";
+import { beforeEach, test } from "node:test";
+import { itemsOf, pull } from "../support/records.js";
+import { newPipelineFirm, winOf } from "./pipelineSetup.js";
 
-const api = await startPipelineApi();
 let firm;
 
-beforeEach(async () => (firm = await makePipelineFirm(api)));
-after(() => api.stop());
+beforeEach(async () => (firm = await newPipelineFirm()));
 
 async function firmsSales() {
   return (await itemsOf(firm.admin, "/production")).map((sale) => [sale.ownerId, sale.amount]);
@@ -92,10 +90,10 @@ test("a new owner is told that the prospect has production under someone else", 
 test("a new owner's phone learns when the former owner's sale is removed", async () => {
   const { prospect, sale } = await wonProspect();
   await giveToColleague(prospect);
-  const { cursor } = await bodyOf(firm.colleague.get("/sync"));
+  const { cursor } = await pull(firm.colleague);
   await firm.agent.delete(`/production/${sale.id}`);
 
-  const { changes } = await bodyOf(firm.colleague.get(`/sync?since=${cursor}`));
+  const { changes } = await pull(firm.colleague, cursor);
   assert.deepEqual(
     changes.pipelineItems.map((item) => item.hasOthersProduction),
     [false]

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addGoal, addSale, addTask, logOf, MONDAY, THURSDAY, withFirm } from "../support/recordsApi.js";
+import { MONDAY, THURSDAY } from "../support/clock.js";
+import { withFirm } from "../support/fileApi.js";
+import { addGoal, addSale, addTask, logOf } from "../support/records.js";
 
 let agent, colleague, manager;
 withFirm((firm) => ({ agent, colleague, manager } = firm));

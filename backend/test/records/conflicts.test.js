@@ -1,17 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import {
-  addGoal,
-  addTask,
-  clock,
-  logOf,
-  MONDAY,
-  THURSDAY,
-  TUESDAY,
-  WEDNESDAY,
-  withFirm
-} from "../support/recordsApi.js";
+import { MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from "../support/clock.js";
+import { clock, withFirm } from "../support/fileApi.js";
+import { addGoal, addTask, logOf } from "../support/records.js";
 
 let agent, manager;
 withFirm((firm) => ({ agent, manager } = firm));

@@ -1,30 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { purgeDeletedRecords } from "../../src/service/history/purgeService.js";
-import {
-  addGoal,
-  addProspect,
-  addSale,
-  addTask,
-  clock,
-  itemsOf,
-  MONDAY,
-  pull,
-  withFirm
-} from "../support/recordsApi.js";
+import { MONDAY } from "../support/clock.js";
+import { api, clock, withFirm } from "../support/fileApi.js";
+import { addGoal, addProspect, addSale, addTask, itemsOf, pull } from "../support/records.js";
 
 const THIRTY_DAYS_ON = "2027-02-06T15:00:00.000Z";
 const A_MINUTE_MORE = "2027-02-06T15:01:00.000Z";
 
-let agent, colleague, manager, stages, context;
-withFirm((firm, api) => {
-  ({ agent, colleague, manager, stages } = firm);
-  context = api.context;
-});
+let agent, colleague, manager, stages;
+withFirm((firm) => ({ agent, colleague, manager, stages } = firm));
 
 async function purgeAt(time) {
   clock.time = time;
-  await purgeDeletedRecords(context);
+  await purgeDeletedRecords(api.context);
 }
 
 test("deleted records of every kind are listed, the last deleted first, with who deleted them", async () => {
@@ -84,8 +73,8 @@ test("the purge erases a record and its log", async () => {
 
   await purgeAt(A_MINUTE_MORE);
 
-  assert.deepEqual(await context.db("tasks").where({ id: task.id }), []);
-  assert.deepEqual(await context.db("activity_log").where({ recordId: task.id }), []);
+  assert.deepEqual(await api.db("tasks").where({ id: task.id }), []);
+  assert.deepEqual(await api.db("activity_log").where({ recordId: task.id }), []);
 });
 
 test("a phone that was away until after the purge still hears of the removal", async () => {

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addSale, addTask, itemsOf, logOf, MONDAY, newKey, withFirm } from "../support/recordsApi.js";
+import { MONDAY } from "../support/clock.js";
+import { withFirm } from "../support/fileApi.js";
+import { addSale, addTask, itemsOf, logOf, newKey } from "../support/records.js";
 
 let admin, agent, colleague, manager;
 withFirm((firm) => ({ admin, agent, colleague, manager } = firm));

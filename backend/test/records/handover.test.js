@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { api, withFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addGoal, addProspect, addSale, addTask, itemsOf, newKey, pull, withFirm } from "../support/recordsApi.js";
+import { addGoal, addProspect, addSale, addTask, itemsOf, newKey, pull } from "../support/records.js";
 
-let addUser, admin, agent, colleague, manager, stages, types, db;
-withFirm((firm, api) => {
-  ({ addUser, admin, agent, colleague, manager, stages, types } = firm);
-  db = api.db;
-});
+let addUser, admin, agent, colleague, manager, stages, types;
+withFirm((firm) => ({ addUser, admin, agent, colleague, manager, stages, types } = firm));
 
 function handOver(choices, { by = manager, headers } = {}) {
   return by.post(`/users/${agent.id}/handover`, { newOwnerId: colleague.id, goals: "move", ...choices }, headers);
@@ -71,7 +69,7 @@ test("archiving a repeating goal stops its series", async () => {
 
   await bodyOf(handOver({ goals: "archive" }));
 
-  assert.deepEqual(await db("goal_series").where({ orgId: agent.orgId }), []);
+  assert.deepEqual(await api.db("goal_series").where({ orgId: agent.orgId }), []);
 });
 
 test("a repeating goal that moves goes on repeating for its new owner", async () => {
@@ -79,7 +77,7 @@ test("a repeating goal that moves goes on repeating for its new owner", async ()
 
   await handOver();
 
-  assert.deepEqual(await db("goal_series").where({ orgId: agent.orgId }).pluck("ownerId"), [colleague.id]);
+  assert.deepEqual(await api.db("goal_series").where({ orgId: agent.orgId }).pluck("ownerId"), [colleague.id]);
 });
 
 test("a moved goal's status follows its new owner's work", async () => {

@@ -1,14 +1,11 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { makeFirm } from "../support/firm.js";
-import { addGoal, addProspect, addTask, withFirm } from "../support/recordsApi.js";
+import { newFirm, withFirm } from "../support/fileApi.js";
+import { addGoal, addProspect, addTask } from "../support/records.js";
 
-let admin, agent, colleague, manager, stages, url;
-withFirm((firm, api) => {
-  ({ admin, agent, colleague, manager, stages } = firm);
-  url = api.url;
-});
+let admin, agent, colleague, manager, stages;
+withFirm((firm) => ({ admin, agent, colleague, manager, stages } = firm));
 
 async function refusedFields(person, fields) {
   const { status, body } = await person.post("/tasks", { title: "Send forms", ...fields });
@@ -56,7 +53,7 @@ test("a link to a colleague's prospect is refused", async () => {
 });
 
 test("nothing of another organization can be named in a task", async () => {
-  const other = await makeFirm(url);
+  const other = await newFirm();
   const goal = await addGoal(other.agent);
 
   assert.deepEqual(await refusedFields(agent, { goalId: goal.id }), ["goalId"]);

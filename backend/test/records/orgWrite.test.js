@@ -1,18 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { writeInOrganization } from "../../src/repository/orgWrite.js";
-import { withFirm } from "../support/recordsApi.js";
+import { api, withFirm } from "../support/fileApi.js";
 
-let agent, db;
-withFirm((firm, api) => {
-  agent = firm.agent;
-  db = api.db;
-});
+let agent;
+withFirm((firm) => ({ agent } = firm));
 
-const takeSeq = () => writeInOrganization(db, agent.orgId, (trx, nextSeq) => nextSeq());
+const takeSeq = () => writeInOrganization(api.db, agent.orgId, (trx, nextSeq) => nextSeq());
 
 test("reads are answered while more writers wait than the pool has connections", async () => {
-  const longWrite = writeInOrganization(db, agent.orgId, () => agent.get("/tasks"));
+  const longWrite = writeInOrganization(api.db, agent.orgId, () => agent.get("/tasks"));
   const waitingWrites = Array.from({ length: 20 }, takeSeq);
 
   assert.equal((await longWrite).status, 200);
@@ -21,7 +18,7 @@ test("reads are answered while more writers wait than the pool has connections",
 
 test("a write that fails gives its turn and its counter values to the next", async () => {
   const before = await takeSeq();
-  const failing = writeInOrganization(db, agent.orgId, (trx, nextSeq) => {
+  const failing = writeInOrganization(api.db, agent.orgId, (trx, nextSeq) => {
     nextSeq();
     throw new Error("Failed");
   });
@@ -33,7 +30,7 @@ test("a write that fails gives its turn and its counter values to the next", asy
 
 test("each of many waiting writes sees what the one before it wrote", async () => {
   const addLetter = () =>
-    writeInOrganization(db, agent.orgId, async (trx) => {
+    writeInOrganization(api.db, agent.orgId, async (trx) => {
       const { name } = await trx("users").where({ id: agent.id }).first("name");
       await trx("users").where({ id: agent.id }).update("name", `${name}x`);
       return name;

@@ -1,13 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startNewEpoch } from "../../src/service/records/syncService.js";
-import { addProspect, addSale, addTask, MONDAY, pull, withFirm } from "../support/recordsApi.js";
+import { MONDAY } from "../support/clock.js";
+import { api, withFirm } from "../support/fileApi.js";
+import { addProspect, addSale, addTask, pull } from "../support/records.js";
 
-let addUser, admin, agent, colleague, manager, stages, db;
-withFirm((firm, api) => {
-  ({ addUser, admin, agent, colleague, manager, stages } = firm);
-  db = api.db;
-});
+let addUser, admin, agent, colleague, manager, stages;
+withFirm((firm) => ({ addUser, admin, agent, colleague, manager, stages } = firm));
 
 const idsOf = (records) => records.map((record) => record.id);
 
@@ -170,7 +169,7 @@ test("a phone that pulls while others write misses no record", async () => {
 test("after a new epoch, an old cursor gets a reset and the first page", async () => {
   const task = await addTask(agent);
   const { cursor } = await pull(agent);
-  await startNewEpoch(db);
+  await startNewEpoch(api.db);
 
   const { reset, changes } = await pull(agent, cursor);
 
@@ -180,7 +179,7 @@ test("after a new epoch, an old cursor gets a reset and the first page", async (
 test("a cursor that is ahead of the counter gets a reset", async () => {
   await addTask(agent);
   const { cursor } = await pull(agent);
-  await db("sync_counters").where({ orgId: agent.orgId }).decrement("value");
+  await api.db("sync_counters").where({ orgId: agent.orgId }).decrement("value");
 
   assert.equal((await pull(agent, cursor)).reset, true);
 });

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { clock } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addGoal, addSale, addTask, clock, logWork, newFirm, walkProspect } from "./reportSetup.js";
+import { addGoal, addSale, addTask } from "../support/records.js";
+import { addWeeksGoal, logWork, newReportFirm, walkProspect } from "./reportSetup.js";
 
 const LAST_FRIDAY = "2027-01-08T15:00:00.000Z";
 const LONG_AGO = "2026-12-10T15:00:00.000Z";
@@ -15,7 +17,7 @@ async function commitmentTitles(firm) {
 }
 
 test("last week starts on the organization's first day of the week", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   await bodyOf(firm.admin.patch("/organization", { weekStart: 0 }));
 
   const { from, to } = await sheetOf(firm);
@@ -23,7 +25,7 @@ test("last week starts on the organization's first day of the week", async () =>
 });
 
 test("a commitment is a task from someone who oversees the agent", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   for (const giver of [firm.admin, firm.manager, firm.colleague, firm.agent]) {
     await addTask(giver, { ownerId: firm.agent.id, title: `From ${giver.name}`, dueAt: LAST_FRIDAY });
   }
@@ -32,7 +34,7 @@ test("a commitment is a task from someone who oversees the agent", async () => {
 });
 
 test("an older commitment stays on the sheet until the week after it is kept", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   const old = { ownerId: firm.agent.id, dueAt: LONG_AGO };
   await addTask(firm.manager, { ...old, title: "Still open" });
   await logWork(firm.manager, firm.types.Call, "2027-01-05", { ...old, title: "Kept last week" });
@@ -42,7 +44,7 @@ test("an older commitment stays on the sheet until the week after it is kept", a
 });
 
 test("cancelled and deleted commitments are left out", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   const commitment = { ownerId: firm.agent.id, dueAt: LAST_FRIDAY };
   await addTask(firm.manager, { ...commitment, status: "cancelled" });
   await bodyOf(firm.manager.delete(`/tasks/${(await addTask(firm.manager, commitment)).id}`));
@@ -51,9 +53,9 @@ test("cancelled and deleted commitments are left out", async () => {
 });
 
 test("results are against the goals that ran last week", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   await addGoal(firm.agent, { title: "Last week", startDate: "2027-01-04", endDate: "2027-01-10" });
-  await addGoal(firm.agent, { title: "This week" });
+  await addWeeksGoal(firm.agent, { title: "This week" });
   await logWork(firm.agent, firm.types.Call, "2027-01-08", { times: 4 });
 
   const { goals } = await sheetOf(firm);
@@ -64,7 +66,7 @@ test("results are against the goals that ran last week", async () => {
 });
 
 test("calls per meeting stand beside those of the agent's own team", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   const { agent, colleague, types } = firm;
   await logWork(agent, types.Call, "2027-01-05", { times: 6 });
   await logWork(agent, types.Meeting, "2027-01-06");
@@ -76,22 +78,22 @@ test("calls per meeting stand beside those of the agent's own team", async () =>
 });
 
 test("without a meeting there are no calls per meeting", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   await logWork(firm.agent, firm.types.Call, "2027-01-05");
 
   assert.deepEqual((await sheetOf(firm)).callsPerMeeting, { own: null, team: null });
 });
 
 test("production is last week's alone", async () => {
-  const firm = await newFirm();
-  await addSale(firm.agent, 250_000, "2027-01-10");
-  await addSale(firm.agent, 100, "2027-01-11");
+  const firm = await newReportFirm();
+  await addSale(firm.agent, { amount: 250_000, date: "2027-01-10" });
+  await addSale(firm.agent, { amount: 100, date: "2027-01-11" });
 
   assert.deepEqual((await sheetOf(firm)).production, { total: 250_000, count: 1 });
 });
 
 test("the sheet lists the prospects that have gone quiet", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   await walkProspect(firm.agent, [firm.stages.New], clock.time);
   const forgotten = await walkProspect(firm.agent, [firm.stages.New], LONG_AGO);
 
@@ -103,7 +105,7 @@ test("the sheet lists the prospects that have gone quiet", async () => {
 });
 
 test("a long list of quiet prospects is cut short but counted whole", async () => {
-  const firm = await newFirm();
+  const firm = await newReportFirm();
   await Promise.all(Array.from({ length: 25 }, () => walkProspect(firm.agent, [firm.stages.New], LONG_AGO)));
 
   const { count, items } = (await sheetOf(firm)).quietProspects;

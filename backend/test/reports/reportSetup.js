@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
-import { after } from "node:test";
-import { bodyOf, makeFirm } from "../support/firm.js";
-import { startTestApi } from "../support/testApi.js";
+import { timeAfter } from "@fieldpace/rules/times";
+import { newFirm } from "../support/fileApi.js";
+import { bodyOf } from "../support/firm.js";
+import { addGoal, addProspect, addTask } from "../support/records.js";
 
 // Thursday 14 January 2027, 10:00 in New York.
 const NOW = "2027-01-14T15:00:00.000Z";
@@ -9,22 +9,12 @@ const NOW = "2027-01-14T15:00:00.000Z";
 export const JANUARY = { from: "2027-01-01", to: "2027-01-31" };
 export const DECEMBER = { from: "2026-12-01", to: "2026-12-31" };
 
-export const clock = { time: NOW };
-
-const api = await startTestApi({ now: () => new Date(clock.time) });
-after(() => api.stop());
-
-export function newFirm(options) {
-  clock.time = NOW;
-  return makeFirm(api.url, options);
+export function newReportFirm(options) {
+  return newFirm({ ...options, time: NOW });
 }
 
-function add(person, path, fields) {
-  return bodyOf(person.post(path, { id: randomUUID(), updatedAt: clock.time, ...fields }));
-}
-
-export function addTask(person, fields) {
-  return add(person, "/tasks", { title: "A task", ...fields });
+export function addWeeksGoal(person, fields) {
+  return addGoal(person, { startDate: "2027-01-11", endDate: "2027-01-17", ...fields });
 }
 
 export async function logWork(person, type, day, { times = 1, ...fields } = {}) {
@@ -34,25 +24,15 @@ export async function logWork(person, type, day, { times = 1, ...fields } = {}) 
   return tasks;
 }
 
-export function addSale(person, amount, date, fields) {
-  return add(person, "/production", { amount, date, ...fields });
-}
-
-export function addGoal(person, fields) {
-  const thisWeek = { startDate: "2027-01-11", endDate: "2027-01-17" };
-  return add(person, "/goals", { title: "A goal", metric: "activityCount", target: 10, ...thisWeek, ...fields });
-}
-
 export function moveProspect(person, prospect, stage, time) {
   return bodyOf(person.patch(`/pipeline-items/${prospect.id}`, { stageId: stage.id, updatedAt: time }));
 }
 
 // Adds a prospect in the first of the stages, and moves it through the others a minute apart.
 export async function walkProspect(person, [first, ...others], time = "2027-01-05T15:00:00.000Z") {
-  const fields = { prospectName: "Harbor Dental", stageId: first.id, updatedAt: time };
-  const prospect = await add(person, "/pipeline-items", fields);
+  const prospect = await addProspect(person, first, { updatedAt: time });
   for (const [index, stage] of others.entries()) {
-    await moveProspect(person, prospect, stage, new Date(Date.parse(time) + (index + 1) * 60_000).toISOString());
+    await moveProspect(person, prospect, stage, timeAfter(time, { minutes: index + 1 }));
   }
   return prospect;
 }

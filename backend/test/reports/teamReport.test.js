@@ -5,7 +5,8 @@ import { sumOf } from "@fieldpace/rules/rows";
 import { CALL_OUTCOMES } from "@fieldpace/rules/validation/task";
 import fc from "fast-check";
 import { bodyOf } from "../support/firm.js";
-import { addSale, addTask, DECEMBER, logWork, newFirm, reportOf, walkProspect } from "./reportSetup.js";
+import { addSale, addTask } from "../support/records.js";
+import { DECEMBER, logWork, newReportFirm, reportOf, walkProspect } from "./reportSetup.js";
 
 const anyDay = fc.nat(30).map((offset) => addDays("2026-12-14", offset));
 const anyPeriod = fc.tuple(anyDay, fc.nat(60)).map(([from, length]) => ({ from, to: addDays(from, length) }));
@@ -22,15 +23,12 @@ const anyAgentsWork = fc.record({
 
 async function addAgentWith({ addUser, team, types, stages }, { timeZone, calls, sales, prospects }) {
   const agent = await addUser({ teamId: team.id, timeZone });
-  for (const { day, dueOn, outcome } of calls)
+  for (const { day, dueOn, outcome } of calls) {
     await logWork(agent, types.Call, day, { outcome, dueAt: `${dueOn}T12:00:00.000Z` });
-  for (const { day, amount, productType } of sales) await addSale(agent, amount, day, { productType });
-  for (const { day, path } of prospects)
-    await walkProspect(
-      agent,
-      path.map((name) => stages[name]),
-      `${day}T12:00:00.000Z`
-    );
+  }
+  for (const { day, amount, productType } of sales) await addSale(agent, { amount, date: day, productType });
+  const stageNamed = (name) => stages[name];
+  for (const { day, path } of prospects) await walkProspect(agent, path.map(stageNamed), `${day}T12:00:00.000Z`);
   return agent;
 }
 
@@ -49,7 +47,7 @@ test("a team's totals equal the sum of its rows, and the sum of its agents' own 
     fc.tuple(anyAgentsWork, anyAgentsWork),
     several(anyPeriod),
     async (work, periods) => {
-      const firm = await newFirm();
+      const firm = await newReportFirm();
       const agents = await Promise.all(work.map((agentsWork) => addAgentWith(firm, agentsWork)));
 
       for (const period of periods) {
@@ -65,7 +63,7 @@ test("a team's totals equal the sum of its rows, and the sum of its agents' own 
 
 test("the trend and the product types add up to the totals", async () => {
   const property = fc.asyncProperty(anyAgentsWork, several(anyPeriod), async (work, periods) => {
-    const agent = await addAgentWith(await newFirm(), work);
+    const agent = await addAgentWith(await newReportFirm(), work);
 
     for (const period of periods) {
       const { activity, production, products, trend } = await reportOf(agent, "me", period);
@@ -78,8 +76,8 @@ test("the trend and the product types add up to the totals", async () => {
 });
 
 test("a deactivated agent keeps their row only where they have records in the period", async () => {
-  const { admin, manager, agent } = await newFirm();
-  await addSale(agent, 100, "2026-12-10");
+  const { admin, manager, agent } = await newReportFirm();
+  await addSale(agent, { amount: 100, date: "2026-12-10" });
   await bodyOf(admin.patch(`/users/${agent.id}`, { active: false }));
   const namesIn = (report) => report.agents.map((row) => row.name);
 
@@ -88,7 +86,7 @@ test("a deactivated agent keeps their row only where they have records in the pe
 });
 
 test("last month's activity, production and conversion are the same after a handover", async () => {
-  const { admin, manager, agent, colleague, stages, types } = await newFirm();
+  const { admin, manager, agent, colleague, stages, types } = await newReportFirm();
   const prospect = await walkProspect(
     agent,
     [stages.New, stages.Proposal, stages.Contacted],
@@ -96,7 +94,7 @@ test("last month's activity, production and conversion are the same after a hand
   );
   await logWork(agent, types.Call, "2026-12-10", { pipelineItemId: prospect.id, outcome: "booked" });
   await addTask(agent, { dueAt: "2026-12-11T15:00:00.000Z" });
-  await addSale(agent, 250_000, "2026-12-12", { pipelineItemId: prospect.id });
+  await addSale(agent, { amount: 250_000, date: "2026-12-12", pipelineItemId: prospect.id });
 
   async function pastFigures() {
     const report = await reportOf(manager, "team", DECEMBER);

@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { makeFirm } from "../support/firm.js";
-import { addTask, itemsOf, MONDAY, withFirm } from "../support/recordsApi.js";
+import { MONDAY } from "../support/clock.js";
+import { newFirm, withFirm } from "../support/fileApi.js";
+import { addTask, itemsOf } from "../support/records.js";
 
-let addUser, admin, agent, colleague, manager, url;
-withFirm((firm, api) => {
-  ({ addUser, admin, agent, colleague, manager } = firm);
-  url = api.url;
-});
+let addUser, admin, agent, colleague, manager;
+withFirm((firm) => ({ addUser, admin, agent, colleague, manager } = firm));
 
 async function givenTaskWithNotes() {
   const task = await addTask(colleague, { ownerId: agent.id });
@@ -41,7 +39,7 @@ test("a colleague or another team's manager cannot edit, delete or overwrite a t
 
 test("a task does not exist for another organization", async () => {
   const { id } = await addTask(agent);
-  const { admin: stranger } = await makeFirm(url);
+  const { admin: stranger } = await newFirm();
 
   assert.equal((await stranger.get(`/tasks/${id}`)).status, 404);
   assert.equal((await stranger.post("/tasks", { id, title: "Mine" })).status, 404);

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addTask, MONDAY, withFirm } from "../support/recordsApi.js";
+import { MONDAY } from "../support/clock.js";
+import { withFirm } from "../support/fileApi.js";
+import { addTask } from "../support/records.js";
 
 const LOS_ANGELES_EVENING = "2027-01-31T17:30:00-08:00";
 

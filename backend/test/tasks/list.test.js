@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { MONDAY, TUESDAY, WEDNESDAY } from "../support/clock.js";
+import { withFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addTask, itemsOf, MONDAY, TUESDAY, WEDNESDAY, withFirm } from "../support/recordsApi.js";
+import { addTask, itemsOf } from "../support/records.js";
 
 let addUser, agent, colleague, manager, team, types;
 withFirm((firm) => ({ addUser, agent, colleague, manager, team, types } = firm));

@@ -3,8 +3,9 @@ import { test } from "node:test";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { CONTENT_FIELDS } from "../../src/dto/recordFields.js";
+import { withFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addGoal, addProspect, addSale, addTask, itemsOf, withFirm } from "../support/recordsApi.js";
+import { addGoal, addProspect, addSale, addTask, itemsOf } from "../support/records.js";
 import { sendImport } from "./importCalls.js";
 
 let addUser, admin, agent, colleague, manager, stages, types, team;

@@ -1,4 +1,4 @@
-import { itemsOf } from "../support/recordsApi.js";
+import { itemsOf } from "../support/records.js";
 
 function queryOf(choices) {
   const asText = (value) => (typeof value === "object" ? JSON.stringify(value) : value);

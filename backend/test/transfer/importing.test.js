@@ -3,18 +3,16 @@ import { test } from "node:test";
 import { importQuery } from "@fieldpace/rules/validation/transfer";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { importProspects } from "../../src/service/transfer/importService.js";
+import { api, withFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addProspect, itemsOf, logOf, newKey, pull, withFirm } from "../support/recordsApi.js";
+import { addProspect, itemsOf, logOf, newKey, pull } from "../support/records.js";
 import { namesOf, sendImport, sendPreview } from "./importCalls.js";
 import { workbook } from "./reading.js";
 
 const FILE = "Name,Phone\nAnn Lee,555-0001\nBo Roy,555-0002";
 
-let admin, agent, colleague, manager, stages, api;
-withFirm((firm, testApi) => {
-  ({ admin, agent, colleague, manager, stages } = firm);
-  api = testApi;
-});
+let admin, agent, colleague, manager, stages;
+withFirm((firm) => ({ admin, agent, colleague, manager, stages } = firm));
 
 test("a preview saves nothing", async () => {
   await bodyOf(sendPreview(agent, FILE));

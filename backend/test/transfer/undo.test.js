@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { clock, withFirm } from "../support/fileApi.js";
 import { bodyOf } from "../support/firm.js";
-import { addProspect, clock, itemsOf, pull, withFirm } from "../support/recordsApi.js";
+import { addProspect, itemsOf, pull } from "../support/records.js";
 import { namesOf, sendImport } from "./importCalls.js";
 
 let admin, agent, colleague, manager, stages;

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import test from "node:test";
-import { eachDay } from "../src/days.js";
-import { buildDayTotals } from "../src/goals/dayTotals.js";
-import { streakLength } from "../src/goals/streak.js";
+import { test } from "node:test";
+import { eachDay } from "../../src/days.js";
+import { buildDayTotals } from "../../src/goals/dayTotals.js";
+import { streakLength } from "../../src/goals/streak.js";
 
 // The clocks change here on 14 March 2027.
 process.env.TZ = "America/New_York";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import test from "node:test";
-import { periodsToMake } from "../src/goals/series.js";
+import { test } from "node:test";
+import { periodsToMake } from "../../src/goals/series.js";
 
 const FIRST_WEEK = { startDate: "2027-01-04", endDate: "2027-01-10" };
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addDays, localTimeOn } from "../src/days.js";
-import { followUpFacts, nextStepOf } from "../src/pipeline/nextStep.js";
+import { addDays, localTimeOn } from "../../src/days.js";
+import { followUpFacts, nextStepOf } from "../../src/pipeline/nextStep.js";
 
 const TODAY = "2027-01-28";
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { callLink, emailLink, isSamePhone, textLink } from "../src/pipeline/contact.js";
+import { callLink, emailLink, isSamePhone, textLink } from "../../src/pipeline/contact.js";
 
 test("a call link holds the number without its punctuation", () => {
   assert.equal(callLink("+1 (303) 555-0142"), "tel:+13035550142");

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import test from "node:test";
-import { actualOf, goalGains, goalHistory } from "../src/goals/actual.js";
-import { buildDayTotals } from "../src/goals/dayTotals.js";
-import { goalPercent, goalProgress, isRunning } from "../src/goals/progress.js";
+import { test } from "node:test";
+import { actualOf, goalGains, goalHistory } from "../../src/goals/actual.js";
+import { buildDayTotals } from "../../src/goals/dayTotals.js";
+import { goalPercent, goalProgress, isRunning } from "../../src/goals/progress.js";
 
 const [MONDAY, TUESDAY, THURSDAY, SUNDAY] = ["2027-01-11", "2027-01-12", "2027-01-14", "2027-01-17"];
 const TYPES = [

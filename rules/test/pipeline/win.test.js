@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isWinProduction, winProductionId } from "../src/pipeline/win.js";
+import { isWinProduction, winProductionId } from "../../src/pipeline/win.js";
 
 const HARBOR = "0b9d7a52-1c1e-4f60-8a0e-3f5d1d2c7a11";
 const QUILL = "5a7c3e19-42d8-4b77-9c21-8e6f0a4b5d22";

@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
-import test from "node:test";
-import { activityNoun } from "../src/goals/activityNoun.js";
-import { todaysNumberText } from "../src/goals/goalText.js";
-import { finishDay, todaysNumber } from "../src/goals/todaysNumber.js";
+import { test } from "node:test";
+import { todaysNumberText } from "../../src/goals/goalText.js";
+import { finishDay, todaysNumber } from "../../src/goals/todaysNumber.js";
 
 const [MONDAY, THURSDAY, FRIDAY, SATURDAY] = ["2027-01-11", "2027-01-14", "2027-01-15", "2027-01-16"];
 const WORKDAYS = [1, 2, 3, 4, 5];
@@ -49,24 +48,3 @@ for (const [change, number, sentence] of [
     assert.equal(todaysNumberText({ ...CALLS, ...change }, number, FIRM), sentence);
   });
 }
-
-for (const [name, plural] of [
-  ["Follow-Up", "follow-ups"],
-  ["Client Lunch", "client lunches"],
-  ["Discovery", "discoveries"],
-  ["Survey", "surveys"],
-  ["Dials", "dials"],
-  ["KYC review", "KYC reviews"],
-  ["LinkedIn message", "LinkedIn messages"],
-  ["Prospecting", "prospecting activities"],
-  ["Outreach", "outreach activities"],
-  ["Application submitted", "application submitted activities"]
-]) {
-  test(`several of the type "${name}" are "${plural}"`, () => {
-    assert.equal(activityNoun(name, 3), plural);
-  });
-}
-
-test("one of a type that is named in the plural is singular", () => {
-  assert.equal(activityNoun("Dials", 1), "dial");
-});

@@ -1,27 +1,19 @@
 import { winProductionId } from "@fieldpace/rules/pipeline/win";
-import { bodyOf, makeFirm } from "../support/firm.js";
-import { startTestApi } from "../support/testApi.js";
+import { newFirm } from "../support/fileApi.js";
+import { bodyOf } from "../support/firm.js";
 
 export const TODAY = "2027-01-28";
 export const MONDAY = "2027-01-25T15:00:00.000Z";
 export const TUESDAY = "2027-01-26T15:00:00.000Z";
 export const WEDNESDAY = "2027-01-27T15:00:00.000Z";
 
-export function startPipelineApi() {
-  return startTestApi({ now: () => new Date(`${TODAY}T15:00:00.000Z`) });
-}
-
-export async function itemsOf(person, path, params = {}) {
-  return (await bodyOf(person.get(`${path}?${new URLSearchParams(params)}`))).items;
-}
-
 export function winOf(prospect, fields) {
   return { id: winProductionId(prospect.id), pipelineItemId: prospect.id, amount: 250000, date: TODAY, ...fields };
 }
 
 // A firm whose agent does the work, unless another person is given.
-export async function makePipelineFirm(api, options) {
-  const firm = await makeFirm(api.url, options);
+export async function newPipelineFirm(options) {
+  const firm = await newFirm({ ...options, time: `${TODAY}T15:00:00.000Z` });
   const { agent, stages } = firm;
 
   return {
