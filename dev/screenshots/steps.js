@@ -7,6 +7,10 @@ export function tapping(...names) {
   };
 }
 
+export function inSettings(...names) {
+  return tapping("Settings", ...names);
+}
+
 export function offline(show) {
   return async (app) => {
     await app.goOffline();

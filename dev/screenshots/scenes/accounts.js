@@ -1,8 +1,4 @@
-import { failing, offline, tapping } from "../steps.js";
-
-function inSettings(...names) {
-  return tapping("Settings", ...names);
-}
+import { failing, inSettings, offline, tapping } from "../steps.js";
 
 const SIGN_UP = "Create or join an organization";
 

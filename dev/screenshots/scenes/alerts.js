@@ -1,7 +1,4 @@
-async function openSetting(app, name) {
-  await app.tap("Settings");
-  await app.tap(name);
-}
+import { inSettings, tapping } from "../steps.js";
 
 // The stand-ins in dev/app read their answer from local storage.
 function refuse(app, permissionKey) {
@@ -9,17 +6,16 @@ function refuse(app, permissionKey) {
 }
 
 export default [
-  { name: "inbox", as: "agent", show: (app) => app.tap(/^Inbox/) },
-  { name: "inbox-empty", as: "newcomer", show: (app) => app.tap("Inbox") },
+  { name: "inbox", as: "agent", show: tapping(/^Inbox/) },
+  { name: "inbox-empty", as: "newcomer", show: tapping("Inbox") },
   { name: "notification-offer", as: "agent", show: (app) => app.scrollTo("Notify me") },
-  { name: "notification-settings", as: "agent", show: (app) => openSetting(app, "Notifications") },
-  { name: "calendar-before-access", as: "agent", show: (app) => openSetting(app, "Calendar sync") },
+  { name: "notification-settings", as: "agent", show: inSettings("Notifications") },
+  { name: "calendar-before-access", as: "agent", show: inSettings("Calendar sync") },
   {
     name: "calendar-settings",
     as: "agent",
     async show(app) {
-      await openSetting(app, "Calendar sync");
-      await app.tap("Allow calendar access");
+      await inSettings("Calendar sync", "Allow calendar access")(app);
       await app.see("Add events to");
     }
   },
@@ -28,9 +24,7 @@ export default [
     as: "agent",
     async show(app) {
       await refuse(app, "standIn.calendarAccess");
-      await app.tap("Add");
-      await app.tap("New task");
-      await app.tap("Sync to calendar");
+      await tapping("Add", "New task", "Sync to calendar")(app);
       await app.scrollTo("Calendar access needed");
     }
   }

@@ -1,15 +1,15 @@
 import { localDayOf } from "@fieldpace/rules/days";
 import { MAX_TITLE_LENGTH } from "@fieldpace/rules/limits";
 import { largestAmount } from "@fieldpace/rules/money";
+import { timeBefore } from "@fieldpace/rules/times";
 import { addMember, tapping } from "../steps.js";
 
 // An organization in which every name is as long, and every amount as large, as the limits allow.
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LARGEST = largestAmount("USD");
 
 const longest = (start) => start.padEnd(MAX_TITLE_LENGTH, " Featherstonehaugh-Wróbelak of Greater Lakeside").trim();
-const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+const daysAgo = (days) => timeBefore(new Date(), { days });
 
 const AGENT = longest("Maximiliana");
 const TEAM = longest("Northwestern");

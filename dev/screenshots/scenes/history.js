@@ -1,10 +1,12 @@
+import { timeBefore } from "@fieldpace/rules/times";
+import { inSettings } from "../steps.js";
+
 const LONG_NAME =
   "The Wróbelak-Dalcourt Family Trust and Associated Veterinary Practices of the Greater Lakeside District";
-const HOUR_MS = 60 * 60 * 1000;
 
-function hoursAgo(hours) {
-  return new Date(Date.now() - hours * HOUR_MS).toISOString();
-}
+const hoursAgo = (hours) => timeBefore(new Date(), { hours });
+const openDeleted = inSettings("Recently deleted");
+const openHandover = inSettings("Your agents", /Ben Sorensen/, "Hand over open work");
 
 async function openEventfulTask(app) {
   const { id } = await app.api("POST", "/tasks", { title: "Send forms", updatedAt: hoursAgo(72) });
@@ -18,18 +20,9 @@ async function openEventfulTask(app) {
   await app.tap("Send the signed rollover forms");
 }
 
-async function openDeleted(app) {
-  await app.tap("Settings");
-  await app.tap("Recently deleted");
-}
-
 async function addAndDelete(app, path, fields) {
   const { id } = await app.api("POST", path, fields);
   await app.api("DELETE", `${path}/${id}`);
-}
-
-async function openHandover(app) {
-  for (const name of ["Settings", "Your agents", /Ben Sorensen/, "Hand over open work"]) await app.tap(name);
 }
 
 export default [

@@ -17,8 +17,13 @@ async function search(app, text, name = text) {
 function onProspect(prospectName, ...names) {
   return async (app) => {
     await search(app, prospectName);
-    for (const name of [prospectName, ...names]) await app.tap(name);
+    await tapping(prospectName, ...names)(app);
   };
+}
+
+// Offline, so that the edit does not reach the firm that the other scenes show.
+function editScene(name, ...taps) {
+  return { name, as: "agent", show: offline(onProspect(...taps)) };
 }
 
 async function findLongProspect(app) {
@@ -62,21 +67,11 @@ export default [
   { name: "production-empty", as: "newcomer", show: inPipeline("Production") },
   { name: "production-editor", as: "agent", show: inPipeline("Add", "Record production") },
   { name: "call-outcome", as: "agent", show: onProspect("Nora Ellison", "Call") },
-  ...Object.entries({
-    win: ["Harbor Dental", "Stage: Proposal", "Won"],
-    "leaving-won": ["June Keller", "Stage: Won", "Proposal"],
-    "call-logged": ["Nora Ellison", "Call", "Left a message"],
-    "follow-up": ["Nora Ellison", "Call", "No answer", "Follow up"],
-    booking: ["Nora Ellison", "Call", "Booked a meeting"]
-  }).map(([name, taps]) => ({
-    name,
-    as: "agent",
-    // Offline, so that these edits do not reach the firm that the other scenes show.
-    async show(app) {
-      await app.goOffline();
-      await onProspect(...taps)(app);
-    }
-  })),
+  editScene("win", "Harbor Dental", "Stage: Proposal", "Won"),
+  editScene("leaving-won", "June Keller", "Stage: Won", "Proposal"),
+  editScene("call-logged", "Nora Ellison", "Call", "Left a message"),
+  editScene("follow-up", "Nora Ellison", "Call", "No answer", "Follow up"),
+  editScene("booking", "Nora Ellison", "Call", "Booked a meeting"),
   { name: "long-row", as: "newcomer", show: findLongProspect },
   {
     name: "long-detail",

@@ -1,3 +1,5 @@
+import { inSettings, offline, tapping } from "../steps.js";
+
 const LONG_NAME =
   "The Wróbelak-Marchand Family Trust and Associated Veterinary Practices of the Greater Lakeside District";
 
@@ -12,10 +14,8 @@ Seán O’Dowd;;(303) 555-0141;sean@odowd.example;Term life;850;Warm;Grace;4;
 Total;;;;;16.900,00;;;;
 `;
 
-async function openImport(app) {
-  await app.tap("Settings");
-  await app.tap("Import prospects");
-}
+const openImport = inSettings("Import prospects");
+const openExport = inSettings("Export data");
 
 async function openFile(app, name = "Autumn seminar.csv", text = SEMINAR_LIST) {
   await openImport(app);
@@ -27,13 +27,8 @@ async function openFile(app, name = "Autumn seminar.csv", text = SEMINAR_LIST) {
 function review(...taps) {
   return async (app) => {
     await openFile(app);
-    for (const name of taps) await app.tap(name);
+    await tapping(...taps)(app);
   };
-}
-
-async function openExport(app) {
-  await app.tap("Settings");
-  await app.tap("Export data");
 }
 
 export default [
@@ -60,12 +55,5 @@ export default [
       await app.see("Past exports");
     }
   },
-  {
-    name: "export-offline",
-    as: "agent",
-    async show(app) {
-      await app.goOffline();
-      await openExport(app);
-    }
-  }
+  { name: "export-offline", as: "agent", show: offline(openExport) }
 ];
