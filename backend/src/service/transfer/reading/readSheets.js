@@ -1,4 +1,3 @@
-import { isUtf8 } from "node:buffer";
 import { MAX_IMPORT_ROWS } from "@fieldpace/rules/limits";
 import chardet from "chardet";
 import { unzipSync } from "fflate";
@@ -48,10 +47,8 @@ async function readWorkbook(bytes) {
 }
 
 function readCsv(bytes, separator) {
-  // Guessing takes seconds on a large file, and text in another encoding is all but never valid UTF-8.
-  const encoding = isUtf8(bytes) ? "utf8" : chardet.detect(bytes);
   // Notes are stored with one kind of line break, whichever system saved the file.
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
+  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, "\n");
   // Empty rows spoil the library's choice of separator, but they count in the row numbers. Hence two passes.
   const { delimiter } = Papa.parse(text, { delimiter: separator, preview: 1, skipEmptyLines: "greedy" }).meta;
 
