@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { runCommand } from "@fieldpace/backend/bin/runCommand.js";
 import { withDatabase } from "@fieldpace/backend/src/config/database.js";
 import { migrateDatabase } from "@fieldpace/backend/src/config/migrations.js";
-import { askServer, urlOfDatabase } from "@fieldpace/backend/test/support/scratchDatabase.js";
+import { askServer, createDatabase, urlOfDatabase } from "@fieldpace/backend/test/support/scratchDatabase.js";
 import { DEMO_EMAILS, DEMO_PASSWORD } from "../demo/logins.js";
 import { seedFirm } from "../demo/seedFirm.js";
 import { startDevApi } from "./devApi.js";
@@ -14,7 +14,7 @@ const PREVIEW_PORT = process.env.PREVIEW_PORT || "8081";
 
 async function prepareDatabase() {
   const { rowCount } = await askServer("select from pg_database where datname = ?", [DATABASE_NAME]);
-  if (rowCount === 0) await askServer("create database ?? template template0 encoding 'UTF8'", [DATABASE_NAME]);
+  if (rowCount === 0) await createDatabase(DATABASE_NAME);
 
   const databaseUrl = urlOfDatabase(DATABASE_NAME);
   await migrateDatabase(databaseUrl);

@@ -23,9 +23,13 @@ export async function askServer(sql, bindings) {
   }
 }
 
+export function createDatabase(name) {
+  return askServer("create database ?? template template0 encoding 'UTF8'", [name]);
+}
+
 export async function createEmptyDatabase() {
   const name = `fieldpace_scratch_${randomBytes(6).toString("hex")}`;
-  await askServer("create database ?? template template0 encoding 'UTF8'", [name]);
+  await createDatabase(name);
   return { name, url: urlOfDatabase(name), drop: () => askServer("drop database if exists ?? with (force)", [name]) };
 }
 
