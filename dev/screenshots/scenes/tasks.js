@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { tapping } from "../steps.js";
+import { offline, tapping } from "../steps.js";
 
 const LONG_TITLE =
   "Prepare the annual review for the Wróbelak-Dalcourt family trust, with the rollover forms and both illustrations signed";
@@ -76,6 +76,19 @@ export default [
   { name: "editor-errors", as: "agent", show: tapping("Add", "New task", "Save task") },
   { name: "editor-date", as: "agent", show: tapping("Add", "New task", /^Date: /) },
   { name: "editor-goal", as: "agent", show: tapping("Add", "New task", "Goal: None") },
+  { name: "editor-prospect", as: "agent", show: tapping("Add", "New task", "Prospect: None") },
+  {
+    name: "discard",
+    as: "newcomer",
+    async show(app) {
+      await tapping("Add task", "Meeting")(app);
+      await app.type("Title", "Fact-find for the group plan");
+      await app.goBack();
+      await app.see("Keep editing");
+    }
+  },
+  { name: "next-task", as: "agent", show: offline(tapping("Complete Walk through the group plan")) },
+  { name: "behind-a-figure", as: "manager", show: tapping("Reports", "Previous period", "Meeting") },
   {
     name: "detail",
     as: "newcomer",
