@@ -1,19 +1,15 @@
-import { randomUUID } from "node:crypto";
+import { timeBefore } from "@fieldpace/rules/times";
 import { offline, tapping } from "../steps.js";
 
 const LONG_TITLE =
   "Prepare the annual review for the Wróbelak-Dalcourt family trust, with the rollover forms and both illustrations signed";
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function addOverdueTask(app) {
-  const id = randomUUID();
-  await app.api("POST", "/tasks", {
-    id,
+  const { id } = await app.api("POST", "/tasks", {
     title: LONG_TITLE,
     notes: "Both trustees will be there. Ask about the second property before quoting.",
-    dueAt: new Date(Date.now() - 40 * DAY_MS).toISOString(),
-    durationMin: 60,
-    updatedAt: new Date().toISOString()
+    dueAt: timeBefore(new Date(), { days: 40 }),
+    durationMin: 60
   });
   await app.sync();
   await app.tap("Tasks");

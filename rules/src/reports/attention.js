@@ -1,7 +1,7 @@
 import { addDays, eachDay, weekdayOf } from "../days.js";
 import { goalProgress } from "../goals/progress.js";
 
-export const IDLE_AFTER_WORKDAYS = 3;
+const IDLE_AFTER_WORKDAYS = 3;
 
 function meanOf(numbers) {
   if (numbers.length === 0) return null;
