@@ -1,9 +1,10 @@
-import { eventsIn, tomorrowAt } from "../calendar/calendarSetUp";
+import { eventsIn } from "../calendar/calendarHelpers";
 import fakeCalendar from "../fakes/calendar";
 import { eventually } from "../support/eventually";
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
 import { testDevice } from "../support/testDevice";
+import { tomorrowAt } from "../support/times";
 
 async function startTaskForTomorrow(calendar) {
   const phone = await openApp((await newFirm()).agent, testDevice({ calendar }));

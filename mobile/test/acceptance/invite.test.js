@@ -1,4 +1,4 @@
-import { joinWithCode, makeInvite, openSettings } from "../accounts/steps";
+import { joinWithCode, makeInvite, openSettings } from "../accounts/accountHelpers";
 import { newFirm } from "../support/newFirm";
 
 async function inviteAndJoin() {

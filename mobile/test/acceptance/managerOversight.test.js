@@ -1,4 +1,4 @@
-import { deviceWithAccess } from "../alerts/alertSetUp";
+import { deviceWithAccess } from "../alerts/alertHelpers";
 import { eventually } from "../support/eventually";
 import { newFirm } from "../support/newFirm";
 import { openStore } from "../support/phones";

@@ -1,4 +1,4 @@
-import { startSigningUp } from "../accounts/steps";
+import { startSigningUp } from "../accounts/accountHelpers";
 
 test("check 1, new organization: its creator is the admin, and Home asks for a first goal", async () => {
   const phone = await startSigningUp({ name: "Dana Whitlow" });

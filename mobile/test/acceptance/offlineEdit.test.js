@@ -16,5 +16,5 @@ test("check 10, offline edit: the banner shows, and the task is done on a second
   await first.stopSeeing("Offline – changes will sync");
   await second.pullToRefresh();
 
-  expect(await second.see("1 of 1 done")).toBeTruthy();
+  expect(await second.see("1 of 1 done")).toBeOnTheScreen();
 });

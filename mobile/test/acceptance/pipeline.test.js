@@ -1,6 +1,9 @@
-import { addProspect, confirmWin, moveTo, openPipeline, savedOn, TODAY } from "../pipeline/pipelineSteps";
+import { confirmWin, moveTo, openPipeline } from "../pipeline/pipelineHelpers";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
+import { TODAY } from "../support/times";
 
 test('check 6, pipeline search: of three prospects, typing "harb" lists only Harbor Dental', async () => {
   const firm = await newFirm();

@@ -1,5 +1,6 @@
-import { addActivityGoal, addDoneTask, openReports, rowsOf } from "../reports/reportHelpers";
+import { openReports, rowsOf } from "../reports/reportHelpers";
 import { create, newFirm } from "../support/newFirm";
+import { addActivityGoal, addDoneTask } from "../support/records";
 
 test("check 11, report export: the team's PDF, with activity, production and goal tables, opens the share sheet", async () => {
   const { manager, agent, colleague, types } = await newFirm();

@@ -1,6 +1,6 @@
 import { eventually } from "../support/eventually";
 import { create, newFirm } from "../support/newFirm";
-import { openSettings } from "./steps";
+import { openSettings } from "./accountHelpers";
 
 function screenText(phone) {
   return phone.texts().join(" | ");

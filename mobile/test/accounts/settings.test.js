@@ -1,7 +1,7 @@
 import { addRecord } from "../../src/store/edits/editThunks";
 import { newFirm } from "../support/newFirm";
 import { installApp } from "../support/phones";
-import { openSettings, signInAs } from "./steps";
+import { openSettings, signInAs } from "./accountHelpers";
 
 async function changePassword(person, currentPassword) {
   const phone = await openSettings(person, "Change password");

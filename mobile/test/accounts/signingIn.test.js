@@ -1,7 +1,7 @@
 import { selectCurrency } from "../../src/store/records/organizationSelectors";
 import { newFirm } from "../support/newFirm";
 import { installApp, openApp } from "../support/phones";
-import { openSettings, readNewCode, signInAs, startSigningUp } from "./steps";
+import { openSettings, readNewCode, signInAs, startSigningUp } from "./accountHelpers";
 
 async function foundOrganization(phone) {
   await phone.tap("New organization");

@@ -5,7 +5,7 @@ import { signOut } from "../../src/store/session/sessionThunks";
 import { eventually } from "../support/eventually";
 import { newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
-import { assignTask, deviceWithAccess } from "./alertSetUp";
+import { assignTask, deviceWithAccess } from "./alertHelpers";
 
 async function agentsPhone() {
   const firm = await newFirm();

@@ -1,10 +1,10 @@
 import { addRecord, editRecord, removeRecord } from "../../src/store/edits/editThunks";
 import { signOut } from "../../src/store/session/sessionThunks";
 import { newFirm } from "../support/newFirm";
+import { addCalls, addCallsGoal } from "../support/records";
 import { openStore } from "../support/storePhone";
-import { deviceWithAccess, logCall, setCallGoal } from "./alertSetUp";
-
-const todayAt = (time) => new Date(`2027-01-07T${time}`).toISOString();
+import { TODAY, todayAt } from "../support/times";
+import { deviceWithAccess } from "./alertHelpers";
 
 async function agentWithTaskAtTwo() {
   const firm = await newFirm();
@@ -67,10 +67,10 @@ test("a reminder that the system is late in showing is not cancelled", async () 
 
 test("tomorrow's summary is worded again as today's calls come in", async () => {
   const { firm, scheduled } = await agentWithTaskAtTwo();
-  await setCallGoal(firm, 10);
+  await addCallsGoal(firm);
   expect((await scheduled("summary"))[0].body).toBe("No tasks due today, 1 overdue\n10 more calls today");
 
-  await logCall(firm);
+  await addCalls(firm, 1, TODAY);
   expect((await scheduled("summary"))[0].body).toBe("No tasks due today, 1 overdue\n9 more calls today");
 });
 

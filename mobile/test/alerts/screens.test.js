@@ -1,7 +1,9 @@
 import { eventually } from "../support/eventually";
 import { create, newFirm } from "../support/newFirm";
 import { installApp, openApp, openStore } from "../support/phones";
-import { assignTask, delivered, deviceWithAccess, logCall, setCallGoal } from "./alertSetUp";
+import { addCalls, addCallsGoal } from "../support/records";
+import { TODAY } from "../support/times";
+import { assignTask, delivered, deviceWithAccess } from "./alertHelpers";
 
 const TASK_NOTES = "Ask about the group plan";
 const OFFER = "Never miss a meeting";
@@ -47,14 +49,14 @@ test("a message in the inbox opens its task", async () => {
   await phone.tap(/^Inbox/);
   await phone.tap("Max Manager assigned you a task");
 
-  expect(await phone.see(TASK_NOTES)).toBeTruthy();
+  expect(await phone.see(TASK_NOTES)).toBeOnTheScreen();
 });
 
 test("tapping a congratulation opens its goal", async () => {
   const firm = await newFirm();
   const phone = await openApp(firm.agent, deviceWithAccess());
-  const goal = await setCallGoal(firm, 1);
-  await logCall(firm);
+  const goal = await addCallsGoal(firm, { title: "Weekly calls", target: 1 });
+  await addCalls(firm, 1, TODAY);
   await delivered(firm.agent, goal);
   await phone.synced();
   const { notifications } = phone.device;
@@ -85,7 +87,7 @@ test("tapping the summary goes back to Home", async () => {
   const { notifications } = phone.device;
   notifications.tap(notifications.scheduled("summary")[0]);
 
-  expect(await phone.see("Create your first goal")).toBeTruthy();
+  expect(await phone.see("Create your first goal")).toBeOnTheScreen();
 });
 
 test("notifications are offered once there is a task to remind of, and the system asks only after a yes", async () => {

@@ -4,16 +4,8 @@ import { pagePulled } from "../../src/store/records/recordsSlice";
 import { selectEndReason } from "../../src/store/session/sessionSlice";
 import { signIn, signOut } from "../../src/store/session/sessionThunks";
 import { eventually } from "../support/eventually";
-import {
-  addTask,
-  agentWithMeeting,
-  editElsewhere,
-  editTask,
-  eventsIn,
-  MEETING,
-  reopen,
-  tomorrowAt
-} from "./calendarSetUp";
+import { tomorrowAt } from "../support/times";
+import { addMeeting, agentWithMeeting, editElsewhere, editMeeting, eventsIn, MEETING, reopen } from "./calendarHelpers";
 
 const AT_TEN = "personal 10:00 Annual review";
 const AT_ELEVEN = "personal 11:00 Annual review";
@@ -35,7 +27,7 @@ test("an event has the task's title, times and id, and none of its notes", async
 
 test("a task given to a colleague stays out of the giver's calendar", async () => {
   const { account, phone, colleague } = await agentWithMeeting();
-  await addTask(phone, { title: "Theirs", ownerId: colleague.id });
+  await addMeeting(phone, { title: "Theirs", ownerId: colleague.id });
 
   expect(eventsIn(account)).toEqual([AT_TEN]);
 });
@@ -60,21 +52,21 @@ test("a background sync moves the event before the app is suspended again", asyn
 test("a task completed twice has one tick, and none once reopened", async () => {
   const { account, phone, manager, task } = await agentWithMeeting();
 
-  await editTask(phone, task, doneNow());
+  await editMeeting(phone, task, doneNow());
   await editElsewhere(manager, task, doneNow());
   await phone.synced();
   expect(eventsIn(account)).toEqual(["personal 10:00 ✓ Annual review"]);
 
-  await editTask(phone, task, { status: "open", completedAt: null, completedOn: null });
+  await editMeeting(phone, task, { status: "open", completedAt: null, completedOn: null });
   expect(eventsIn(account)).toEqual([AT_TEN]);
 });
 
 test.each([
-  ["the task is cancelled", ({ phone, task }) => editTask(phone, task, { status: "cancelled" })],
+  ["the task is cancelled", ({ phone, task }) => editMeeting(phone, task, { status: "cancelled" })],
   ["the task is deleted", ({ phone, task }) => phone.dispatch(removeRecord("tasks", task))],
   ["the task is reassigned", ({ manager, colleague, task }) => editElsewhere(manager, task, { ownerId: colleague.id })],
-  ["its due time is removed", ({ phone, task }) => editTask(phone, task, { dueAt: null })],
-  ["its sync is turned off", ({ phone, task }) => editTask(phone, task, { calendarSync: false })]
+  ["its due time is removed", ({ phone, task }) => editMeeting(phone, task, { dueAt: null })],
+  ["its sync is turned off", ({ phone, task }) => editMeeting(phone, task, { calendarSync: false })]
 ])("the event is removed when %s", async (_, change) => {
   const scene = await agentWithMeeting();
   await change(scene);
@@ -91,7 +83,7 @@ test("an event deleted outside the app stays deleted until the task's next edit"
   await phone.synced();
   expect(eventsIn(account)).toEqual([]);
 
-  await editTask(phone, task, { notes: "Bring the forms" });
+  await editMeeting(phone, task, { notes: "Bring the forms" });
   expect(eventsIn(account)).toEqual([AT_TEN]);
 });
 
@@ -111,7 +103,7 @@ test("the place, alert and note that the user gave an event survive an edit of t
   const [event] = account.events;
   const additions = { location: "12 Harbor Street", alarms: [{ relativeOffset: -60 }] };
   Object.assign(event, additions, { notes: `Park at the back\n${event.notes}` });
-  await editTask(phone, task, { dueAt: tomorrowAt("11:00") });
+  await editMeeting(phone, task, { dueAt: tomorrowAt("11:00") });
 
   expect(account.events).toMatchObject([{ ...additions, notes: expect.stringContaining("Park at the back") }]);
 });
@@ -136,7 +128,7 @@ test("edits made while the calendar is still writing leave one event, at the las
 test("a task that is not synced asks nothing of the calendar", async () => {
   const { phone } = await agentWithMeeting();
   const reads = ["listEvents", "findEvent"].map((name) => jest.spyOn(phone.device.calendar, name));
-  await addTask(phone, { calendarSync: false });
+  await addMeeting(phone, { calendarSync: false });
 
   for (const read of reads) expect(read).not.toHaveBeenCalled();
 });
@@ -163,8 +155,8 @@ test("no event is touched while the cache is being rebuilt", async () => {
 
 test("changing the calendar from Personal to Work moves all three events", async () => {
   const { account, phone } = await agentWithMeeting();
-  await addTask(phone, { dueAt: "2025-06-01T14:00:00.000Z" });
-  await addTask(phone, { dueAt: "2030-06-01T14:00:00.000Z" });
+  await addMeeting(phone, { dueAt: "2025-06-01T14:00:00.000Z" });
+  await addMeeting(phone, { dueAt: "2030-06-01T14:00:00.000Z" });
   await phone.dispatch(chooseCalendar("work"));
   await phone.synced();
 
@@ -174,7 +166,7 @@ test("changing the calendar from Personal to Work moves all three events", async
 test("an appointment that has taken over the event's id is left alone", async () => {
   const { account, phone, task } = await agentWithMeeting();
   Object.assign(account.events[0], { title: "Dentist", notes: "" });
-  await editTask(phone, task, { status: "cancelled" });
+  await editMeeting(phone, task, { status: "cancelled" });
 
   expect(eventsIn(account)).toEqual(["personal 10:00 Dentist"]);
 });

@@ -2,7 +2,7 @@ import fakeCalendar, { calendarAccount } from "../fakes/calendar";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
 import { testDevice } from "../support/testDevice";
-import { agentWithMeeting, deviceOn, eventsIn, MEETING, reopen } from "./calendarSetUp";
+import { agentWithMeeting, deviceOn, eventsIn, MEETING, reopen } from "./calendarHelpers";
 
 const syncSwitch = (phone) => phone.screen.getByRole("switch", { name: "Sync to calendar" });
 
@@ -71,7 +71,7 @@ test("permission granted in the system's settings brings the event on return", a
 test("a phone with no calendar says so on the task", async () => {
   const { phone } = await showMeeting({ account: { calendars: [], events: [] } });
 
-  expect(await phone.see(/^This phone has no calendar/)).toBeTruthy();
+  expect(await phone.see(/^This phone has no calendar/)).toBeOnTheScreen();
 });
 
 test("when the chosen calendar has gone, the task leads to choosing another", async () => {

@@ -2,16 +2,16 @@ import { selectChosenCalendarId } from "../../src/store/calendar/calendarSelecto
 import { chooseCalendar } from "../../src/store/calendar/calendarThunks";
 import { calendarAccount } from "../fakes/calendar";
 import { openStore } from "../support/storePhone";
+import { tomorrowAt } from "../support/times";
 import {
-  addTask,
+  addMeeting,
   agentWithMeeting,
   deviceOn,
   editElsewhere,
-  editTask,
+  editMeeting,
   eventsIn,
-  reopen,
-  tomorrowAt
-} from "./calendarSetUp";
+  reopen
+} from "./calendarHelpers";
 
 const TO_ELEVEN = { dueAt: tomorrowAt("11:00") };
 
@@ -30,7 +30,7 @@ async function reinstallAfter(meanwhile) {
 
 test("a second phone on the same calendar, then a move to 11:00, leaves one event at 11:00", async () => {
   const { account, phone, second, task } = await twoPhonesOnOneCalendar();
-  await editTask(second, task, TO_ELEVEN);
+  await editMeeting(second, task, TO_ELEVEN);
   await phone.synced();
 
   expect(eventsIn(account)).toEqual(["personal 11:00 Annual review"]);
@@ -78,7 +78,7 @@ test("two phones that each made the event remove the same extra one when their c
 test("a phone leaves alone the event of a task that the other has yet to send", async () => {
   const { account, phone, second } = await twoPhonesOnOneCalendar({ calendarSync: false });
   phone.goOffline();
-  await addTask(phone, { title: "Unsent" });
+  await addMeeting(phone, { title: "Unsent" });
   await reopen(second);
 
   expect(eventsIn(account)).toEqual(["personal 10:00 Unsent"]);
@@ -87,7 +87,7 @@ test("a phone leaves alone the event of a task that the other has yet to send", 
 test("a phone that has not heard that sync was turned on leaves the new event alone", async () => {
   const { account, phone, second, task } = await twoPhonesOnOneCalendar({ calendarSync: false });
   second.goOffline();
-  await editTask(phone, task, { calendarSync: true });
+  await editMeeting(phone, task, { calendarSync: true });
   await reopen(second);
 
   expect(eventsIn(account)).toEqual(["personal 10:00 Annual review"]);
@@ -97,7 +97,7 @@ test("two phones that chose different calendars do not pass an event to and fro"
   const { account, phone, second, task } = await twoPhonesOnOneCalendar();
   await phone.dispatch(chooseCalendar("work"));
   await phone.synced();
-  await editTask(second, task, TO_ELEVEN);
+  await editMeeting(second, task, TO_ELEVEN);
   await reopen(second);
 
   expect(eventsIn(account)).toEqual(["work 11:00 Annual review"]);

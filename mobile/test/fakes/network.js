@@ -38,6 +38,13 @@ export default function fakeNetwork() {
     // `handler(request, send)` answers in the server's place, and may call `send()` to reach it. Null ends that.
     intercept(handler) {
       interceptor = handler;
+    },
+    // Holds up every request, and gives the function that lets them through.
+    hold() {
+      let letThrough;
+      const held = new Promise((resolve) => (letThrough = resolve));
+      interceptor = (request, send) => held.then(send);
+      return letThrough;
     }
   };
 }

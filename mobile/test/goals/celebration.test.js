@@ -2,12 +2,12 @@ import { AccessibilityInfo } from "react-native";
 import { eventually } from "../support/eventually";
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { callsGoal, makeCalls } from "./goalHelpers";
+import { addCalls, addCallsGoal } from "../support/records";
 
 async function openWithGoalOfOne({ isMotionReduced = false } = {}) {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
   const firm = await newFirm();
-  await callsGoal(firm, { target: 1 });
+  await addCallsGoal(firm, { target: 1 });
   return { firm, phone: await openApp(firm.agent) };
 }
 
@@ -39,7 +39,7 @@ test("a goal that is reached a second time is not celebrated again", async () =>
 
 test("a goal that was reached on another phone is not celebrated on this one", async () => {
   const { firm, phone } = await openWithGoalOfOne();
-  await makeCalls(firm, 1, "2027-01-07");
+  await addCalls(firm, 1, "2027-01-07");
   await phone.synced();
   await phone.see("Every goal is reached");
   expect(celebrationsFelt(phone)).toHaveLength(0);

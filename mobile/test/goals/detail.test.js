@@ -1,6 +1,7 @@
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { callsGoal, goalsOf, makeCalls } from "./goalHelpers";
+import { addCalls, addCallsGoal } from "../support/records";
+import { goalsOf } from "./goalHelpers";
 
 let firm;
 
@@ -21,47 +22,47 @@ async function startsOnServer(phone) {
 }
 
 test("the tiles say what is left in all, today, and in workdays", async () => {
-  await callsGoal(firm);
-  await makeCalls(firm, 1, "2027-01-07");
+  await addCallsGoal(firm);
+  await addCalls(firm, 1, "2027-01-07");
   const phone = await openDetail();
   expect(phone.texts().join()).toContain("To go,9,Still today,4,Workdays left,2");
 });
 
 test("completing a linked task moves the goal", async () => {
-  const goal = await callsGoal(firm);
+  const goal = await addCallsGoal(firm);
   await create(firm.agent, "/tasks", { title: "Phone block", goalId: goal.id, activityTypeId: goal.activityTypeId });
   const phone = await openDetail();
   await phone.tap("Complete Phone block");
-  await phone.see("1 / 10");
+  expect(await phone.see("1 / 10")).toBeOnTheScreen();
 });
 
 test("an agent is offered no way to change a goal that their manager set", async () => {
-  await callsGoal(firm, { repeat: "week" }, firm.manager);
+  await addCallsGoal(firm, { repeat: "week" }, firm.manager);
   const phone = await openDetail();
   expect(["Edit", "Stop repeating", "Archive goal", "Delete goal"].filter((name) => phone.sees(name))).toEqual([]);
 });
 
 test("an archived goal moves from Home to Archived", async () => {
-  await callsGoal(firm);
+  await addCallsGoal(firm);
   const phone = await openDetail();
   await phone.tap("Archive goal");
   await phone.goBack();
   await phone.see("No goal is running");
   await phone.tap("Goals");
   await phone.tap("Archived");
-  await phone.see("0 / 10");
+  expect(await phone.see("0 / 10")).toBeOnTheScreen();
 });
 
 test("a goal that ended short is listed as missed", async () => {
-  await callsGoal(firm, { startDate: "2026-12-28", endDate: "2027-01-03" });
+  await addCallsGoal(firm, { startDate: "2026-12-28", endDate: "2027-01-03" });
   const phone = await openApp(firm.agent);
   await phone.tap("Goals");
   await phone.tap("Ended");
-  await phone.see("Missed");
+  expect(await phone.see("Missed")).toBeOnTheScreen();
 });
 
 test("stopping a goal from repeating removes next week's", async () => {
-  await callsGoal(firm, { repeat: "week" });
+  await addCallsGoal(firm, { repeat: "week" });
   const phone = await openDetail();
   await phone.tap("Stop repeating");
   await phone.see("This is the goal's last week");
@@ -69,7 +70,7 @@ test("stopping a goal from repeating removes next week's", async () => {
 });
 
 async function deleteWeeklyGoal(reach) {
-  await callsGoal(firm, { repeat: "week" });
+  await addCallsGoal(firm, { repeat: "week" });
   const phone = await openDetail();
   await phone.tap("Delete goal");
   await phone.tap(reach);
@@ -93,9 +94,9 @@ test("Undo brings a deleted series back", async () => {
 });
 
 test("a goal opens the records behind its figure", async () => {
-  await callsGoal(firm);
-  await makeCalls(firm, 2, "2027-01-05");
+  await addCallsGoal(firm);
+  await addCalls(firm, 2, "2027-01-05");
   const phone = await openDetail();
   await phone.tap(/^Counts:/);
-  await phone.see("2 calls logged");
+  expect(await phone.see("2 calls logged")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { callsGoal, makeCalls } from "./goalHelpers";
+import { addCalls, addCallsGoal } from "../support/records";
 
 let firm;
 
@@ -9,9 +9,9 @@ beforeEach(async () => {
 });
 
 test("Home shows today's number, the ring's figures and the streak", async () => {
-  await callsGoal(firm);
-  await makeCalls(firm, 2, "2027-01-06");
-  await makeCalls(firm, 1, "2027-01-07");
+  await addCallsGoal(firm);
+  await addCalls(firm, 2, "2027-01-06");
+  await addCalls(firm, 1, "2027-01-07");
   const phone = await openApp(firm.agent);
 
   await phone.see("3 more calls today");
@@ -21,17 +21,17 @@ test("Home shows today's number, the ring's figures and the streak", async () =>
 });
 
 test("once one goal's number is met, the next goal's leads", async () => {
-  await callsGoal(firm, { target: 2 });
-  await callsGoal(firm, { title: "Production", metric: "productionAmount", target: 5000_00 });
+  await addCallsGoal(firm, { target: 2 });
+  await addCallsGoal(firm, { title: "Production", metric: "productionAmount", target: 5000_00 });
   const phone = await openApp(firm.agent);
 
   await phone.tap("+1 Call");
 
-  await phone.see("$2,500 more today");
+  expect(await phone.see("$2,500 more today")).toBeOnTheScreen();
 });
 
 test("figures move at once while offline", async () => {
-  await callsGoal(firm);
+  await addCallsGoal(firm);
   const phone = await openApp(firm.agent);
   phone.goOffline();
 
@@ -42,7 +42,7 @@ test("figures move at once while offline", async () => {
 });
 
 test("Home rolls over at midnight while it is open", async () => {
-  await callsGoal(firm);
+  await addCallsGoal(firm);
   await create(firm.agent, "/tasks", { title: "Send forms", dueAt: "2027-01-07T20:00:00Z" });
   const phone = await openApp(firm.agent);
   phone.goOffline();
@@ -64,8 +64,8 @@ test("a long backlog does not bury today's tasks", async () => {
 });
 
 test("a manager reads an agent's Home, with nothing to log", async () => {
-  await callsGoal(firm);
-  await makeCalls(firm, 2, "2027-01-07");
+  await addCallsGoal(firm);
+  await addCalls(firm, 2, "2027-01-07");
   const phone = await openApp(firm.manager);
 
   await phone.tap("Team");

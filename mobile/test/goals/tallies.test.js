@@ -1,6 +1,6 @@
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { callsGoal } from "./goalHelpers";
+import { addCallsGoal } from "../support/records";
 
 let firm;
 
@@ -30,7 +30,7 @@ test("without goals, the organization's first three types are offered", async ()
 });
 
 test("with goals, their types are offered", async () => {
-  await callsGoal(firm, { activityTypeId: firm.types.Referral.id });
+  await addCallsGoal(firm, { activityTypeId: firm.types.Referral.id });
   expect(tallyButtons(await openApp(firm.agent))).toEqual(["+1 Referral"]);
 });
 

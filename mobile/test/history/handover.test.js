@@ -1,7 +1,6 @@
 import { create, newFirm } from "../support/newFirm";
-import { openApp } from "../support/phones";
-
-const CALLS = { title: "Calls", metric: "activityCount", target: 10, startDate: "2027-01-04", endDate: "2027-01-10" };
+import { addCallsGoal } from "../support/records";
+import { openAppAt } from "../support/steps";
 
 let firm;
 
@@ -9,10 +8,8 @@ beforeEach(async () => {
   firm = await newFirm();
 });
 
-async function openHandover() {
-  const phone = await openApp(firm.manager);
-  for (const name of ["Settings", "Your agents", /Ana Agent/, "Hand over open work"]) await phone.tap(name);
-  return phone;
+function openHandover() {
+  return openAppAt(firm.manager, "Settings", "Your agents", /Ana Agent/, "Hand over open work");
 }
 
 async function chooseColleague(phone) {
@@ -22,7 +19,7 @@ async function chooseColleague(phone) {
 
 test("a manager hands a leaver's open tasks and running goals to a colleague in one step", async () => {
   const task = await create(firm.agent, "/tasks", { title: "Send forms" });
-  const goal = await create(firm.agent, "/goals", CALLS);
+  const goal = await addCallsGoal(firm);
   await firm.admin.patch(`/users/${firm.agent.id}`, { active: false });
   const phone = await openHandover();
 
@@ -38,7 +35,7 @@ test("a manager hands a leaver's open tasks and running goals to a colleague in 
 test("the counts are shown before anything moves", async () => {
   await create(firm.agent, "/tasks", { title: "Send forms" });
   await create(firm.agent, "/tasks", { title: "Call back" });
-  await create(firm.agent, "/goals", CALLS);
+  await addCallsGoal(firm);
 
   const phone = await openHandover();
 
@@ -52,7 +49,7 @@ test("a handover with nobody chosen asks who takes over", async () => {
 
   await phone.tap("Hand over");
 
-  expect(await phone.see("Choose who takes over")).toBeTruthy();
+  expect(await phone.see("Choose who takes over")).toBeOnTheScreen();
 });
 
 test("someone with no open work has nothing to hand over", async () => {
@@ -66,9 +63,7 @@ test("a slow handover does not close the screen that the manager went back to", 
   await create(firm.agent, "/tasks", { title: "Send forms" });
   const phone = await openHandover();
   await chooseColleague(phone);
-  let letThrough;
-  const held = new Promise((resolve) => (letThrough = resolve));
-  phone.device.network.intercept((request, send) => held.then(send));
+  const letThrough = phone.device.network.hold();
 
   await phone.tap("Hand over");
   await phone.goBack();

@@ -1,5 +1,5 @@
 import { create, newFirm } from "../support/newFirm";
-import { openApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
 const SUNDAY = "2027-01-03T15:00:00.000Z";
 const MONDAY = "2027-01-04T15:00:00.000Z";
@@ -13,10 +13,8 @@ beforeEach(async () => {
   await firm.manager.patch(taskPath, { title: "Send signed forms" });
 });
 
-async function openHistory() {
-  const phone = await openApp(firm.agent);
-  for (const name of ["Tasks", /^Send signed forms/, "History"]) await phone.tap(name);
-  return phone;
+function openHistory() {
+  return openAppAt(firm.agent, "Tasks", /^Send signed forms/, "History");
 }
 
 test("the history says who renamed a task, and what it was called before", async () => {

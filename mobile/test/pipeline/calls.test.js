@@ -1,11 +1,13 @@
 import fakeCalendar from "../fakes/calendar";
 import { eventually } from "../support/eventually";
 import { create, newFirm } from "../support/newFirm";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
 import { testDevice } from "../support/testDevice";
-import { addProspect, openPipeline, savedOn, TODAY } from "./pipelineSteps";
+import { DAY_MS, TODAY } from "../support/times";
+import { openPipeline } from "./pipelineHelpers";
 
 const QUESTION = "How did the call go?";
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let firm;
 let prospect;

@@ -1,6 +1,6 @@
 import { selectOwnRecords } from "../../src/store/records/recordSelectors";
 import { newFirm } from "../support/newFirm";
-import { confirmWin, moveTo, openPipeline } from "./pipelineSteps";
+import { confirmWin, moveTo, openPipeline } from "./pipelineHelpers";
 
 test("a prospect added, linked, moved twice and won offline reaches a second phone as it happened", async () => {
   const firm = await newFirm();

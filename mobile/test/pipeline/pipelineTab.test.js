@@ -1,12 +1,16 @@
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { addProspect, openPipeline } from "./pipelineSteps";
+import { addProspect } from "../support/records";
+import { openPipeline } from "./pipelineHelpers";
 
 const SIXTEEN_DAYS_AGO = "2026-12-22T15:00:00.000Z";
 const TODAY_1430 = "2027-01-07T19:30:00.000Z";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 // One with a call today, one with nothing planned, and one that has gone quiet.
 async function addThreeProspects() {
@@ -132,14 +136,14 @@ test("an agent is not offered anyone else's pipeline", async () => {
 test("a manager with no prospects of their own starts on the team's", async () => {
   const phone = await openPipeline(firm.manager);
 
-  expect(await phone.see("Owner: Team")).toBeTruthy();
+  expect(await phone.see("Owner: Team")).toBeOnTheScreen();
 });
 
 test("a manager who sells starts on their own prospects", async () => {
   await create(firm.manager, "/pipeline-items", { prospectName: "Quill Freight", stageId: firm.stages.New.id });
   const phone = await openPipeline(firm.manager);
 
-  expect(await phone.see("Owner: Mine")).toBeTruthy();
+  expect(await phone.see("Owner: Mine")).toBeOnTheScreen();
 });
 
 test("an agent's pipeline opened from Team can be read but not changed", async () => {

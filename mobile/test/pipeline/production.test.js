@@ -1,10 +1,16 @@
 import { winProductionId } from "@fieldpace/rules/pipeline/win";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { addProspect, addWonProspect, openPipeline, savedOn, TODAY } from "./pipelineSteps";
+import { addProspect, addWonProspect } from "../support/records";
+import { savedOn } from "../support/steps";
+import { TODAY } from "../support/times";
+import { openPipeline } from "./pipelineHelpers";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 const salesAfter = (phone) => savedOn(phone, firm.agent, "/production");
 

@@ -1,8 +1,13 @@
 import { newFirm } from "../support/newFirm";
-import { addProspect, moveTo, openHarborDental, savedOn } from "./pipelineSteps";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
+import { moveTo, openHarborDental } from "./pipelineHelpers";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 test("Text and Email open their apps with nothing but the number and the address", async () => {
   await addProspect(firm, { phone: "555-0142?body=hello", email: "desk+plans@harbor.example" });

@@ -1,18 +1,19 @@
 import { Platform } from "react-native";
 import { newFirm } from "../support/newFirm";
-import { openApp } from "../support/phones";
-import { addProspect, openHarborDental, savedOn } from "./pipelineSteps";
+import { addProspect } from "../support/records";
+import { openAppAt, savedOn } from "../support/steps";
+import { openHarborDental } from "./pipelineHelpers";
 
 const ODILE = { name: "Odile Farrant", company: "Farrant Joinery", phone: "555-0188", email: "odile@farrant.example" };
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
 
-async function startProspect(person = firm.agent) {
-  const phone = await openApp(person);
-  await phone.tap("Add");
-  await phone.tap("New prospect");
-  return phone;
+beforeEach(async () => {
+  firm = await newFirm();
+});
+
+function startProspect(person = firm.agent) {
+  return openAppAt(person, "Add", "New prospect");
 }
 
 async function save(phone) {

@@ -1,16 +1,13 @@
 import { newFirm } from "../support/newFirm";
-import {
-  addProspect,
-  addWonProspect,
-  confirmWin,
-  moveTo,
-  openHarborDental,
-  openPipeline,
-  savedOn
-} from "./pipelineSteps";
+import { addProspect, addWonProspect } from "../support/records";
+import { savedOn } from "../support/steps";
+import { confirmWin, moveTo, openHarborDental, openPipeline } from "./pipelineHelpers";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 const salesAfter = (phone) => savedOn(phone, firm.admin, "/production");
 

@@ -1,7 +1,8 @@
 import { figureColumn, table, textColumn } from "../../src/services/pdf/pdfParts";
 import { fileNameOf } from "../../src/utils/fileName";
 import { create, newFirm } from "../support/newFirm";
-import { addActivityGoal, openReports, rowsOf } from "./reportHelpers";
+import { addActivityGoal } from "../support/records";
+import { openReports, rowsOf } from "./reportHelpers";
 
 async function exportedBy(person) {
   const phone = await openReports(person);

@@ -1,6 +1,8 @@
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { addActivityGoal, addDoneTask, openReports, rowsOf, textsAfter } from "./reportHelpers";
+import { addActivityGoal, addDoneTask } from "../support/records";
+import { textsAfter } from "../support/steps";
+import { openReports, rowsOf } from "./reportHelpers";
 
 async function firmWithSales() {
   const firm = await newFirm();
@@ -78,7 +80,7 @@ test("a custom period that ends before it starts is refused in its dialog", asyn
   const phone = await openReports((await newFirm()).agent);
   await askForCustomPeriod(phone, "To", new Date(2026, 11, 31));
 
-  expect(await phone.see("The end date must be on or after the start date")).toBeTruthy();
+  expect(await phone.see("The end date must be on or after the start date")).toBeOnTheScreen();
 });
 
 test("calls are reported as dials, conversations and bookings", async () => {
@@ -149,7 +151,7 @@ test("a task completed offline is in the report once the phone is back", async (
   await phone.see("Try again");
 
   phone.goOnline();
-  expect(await phone.see(/1 of 1 tasks done/)).toBeTruthy();
+  expect(await phone.see(/1 of 1 tasks done/)).toBeOnTheScreen();
 });
 
 test("started offline, the last copy of the report shows with its time", async () => {

@@ -19,7 +19,7 @@ test("a tap outside closes a dialog and changes nothing", async () => {
 
   fireEvent.press(phone.screen.getByTestId("scrim", { includeHiddenElements: true }));
 
-  expect(await phone.see("Status: Open")).toBeTruthy();
+  expect(await phone.see("Status: Open")).toBeOnTheScreen();
 });
 
 test("a long list of choices can be searched without typing accents", async () => {

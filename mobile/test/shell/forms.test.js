@@ -68,7 +68,7 @@ test("an untouched editor closes without a question", async () => {
 
   await phone.goBack();
 
-  expect(await phone.see("Add")).toBeTruthy();
+  expect(await phone.see("Add")).toBeOnTheScreen();
 });
 
 test("when the phone cannot store the edit, it says so and the form keeps its text", async () => {
@@ -102,6 +102,6 @@ if (Platform.OS === "ios") {
 
     await phone.tap("Cancel the choice");
 
-    expect(await phone.see("Date: Thu 7 Jan")).toBeTruthy();
+    expect(await phone.see("Date: Thu 7 Jan")).toBeOnTheScreen();
   });
 }

@@ -20,7 +20,7 @@ test("offline, the banner counts the waiting changes", async () => {
 
   await phone.tap("Complete Send forms");
 
-  expect(await phone.see("1 waiting")).toBeTruthy();
+  expect(await phone.see("1 waiting")).toBeOnTheScreen();
 });
 
 test("the offline banner shows on a screen that is pushed over the tabs", async () => {
@@ -30,18 +30,16 @@ test("the offline banner shows on a screen that is pushed over the tabs", async 
 
   phone.goOffline();
 
-  expect(await phone.see("Offline – changes will sync")).toBeTruthy();
+  expect(await phone.see("Offline – changes will sync")).toBeOnTheScreen();
 });
 
 test("a spinner shows for as long as a call is slow", async () => {
   const { phone } = await agentWithTask();
-  let answer;
-  const answered = new Promise((resolve) => (answer = resolve));
-  phone.device.network.intercept((request, send) => answered.then(() => send(request)));
+  const letThrough = phone.device.network.hold();
 
   await phone.tap("Complete Send forms");
   await phone.see("Syncing…");
-  answer();
+  letThrough();
 
   await expect(phone.stopSeeing("Syncing…")).resolves.toBeUndefined();
 });
@@ -49,7 +47,7 @@ test("a spinner shows for as long as a call is slow", async () => {
 test("a refused edit raises a message that names it", async () => {
   const phone = await agentWhoseEditIsRefused();
 
-  expect(await phone.see(/^Not saved\. .*deleted “Send forms”$/)).toBeTruthy();
+  expect(await phone.see(/^Not saved\. .*deleted “Send forms”$/)).toBeOnTheScreen();
 });
 
 test("a refused edit's text can be read under Not saved, also after a restart", async () => {
@@ -59,7 +57,7 @@ test("a refused edit's text can be read under Not saved, also after a restart", 
 
   await phone.tap("Not saved: 1 change");
 
-  expect(await phone.see("Use the new address")).toBeTruthy();
+  expect(await phone.see("Use the new address")).toBeOnTheScreen();
 });
 
 test("dismissing the last refused edit takes the banner away", async () => {

@@ -5,7 +5,8 @@ import { selectOwnRecords } from "../../src/store/records/recordSelectors";
 import { answerKey, selectAnswer } from "../../src/store/server/answersSlice";
 import { loadAnswer } from "../../src/store/server/serverThunks";
 import { syncNow } from "../../src/store/sync/syncThunks";
-import { DAY_MS, withExpiredToken } from "../sync/syncHelpers";
+import { DAY_MS } from "../support/times";
+import { withExpiredToken } from "../sync/syncHelpers";
 
 const TEXT_FIELDS = { tasks: "notes", goals: "title", pipelineItems: "prospectName", production: "productType" };
 

@@ -2,8 +2,10 @@ import { addRecord, removeRecord } from "../../src/store/edits/editThunks";
 import { selectNotSaved } from "../../src/store/edits/queueSlice";
 import { selectRecord } from "../../src/store/records/recordSelectors";
 import { create, newFirm } from "../support/newFirm";
+import { addCallsGoal } from "../support/records";
 import { openStore } from "../support/storePhone";
-import { DAY_MS, editTask, titlesOn, titlesOnServer } from "./syncHelpers";
+import { DAY_MS } from "../support/times";
+import { editTask, titlesOn, titlesOnServer } from "./syncHelpers";
 
 const MONDAY = "2027-01-04T15:00:00.000Z";
 const WEDNESDAY = "2027-01-06T15:00:00.000Z";
@@ -72,8 +74,7 @@ test("an edit on a phone whose clock is slow does not lose to the version that i
 });
 
 test("a queued task whose goal was deleted meanwhile is saved without the link", async () => {
-  const week = { startDate: "2027-01-04", endDate: "2027-01-10" };
-  const goal = await create(firm.agent, "/goals", { title: "Calls", metric: "activityCount", target: 10, ...week });
+  const goal = await addCallsGoal(firm);
   phone.goOffline();
   const linked = await phone.dispatch(addRecord("tasks", { title: "Call", goalId: goal.id }));
   await firm.agent.delete(`/goals/${goal.id}`);

@@ -43,12 +43,11 @@ test("a call is given up after 15 seconds", async () => {
 });
 
 test("a call that takes its time counts as slow", async () => {
-  let answer;
-  phone.device.network.intercept((request, send) => new Promise((resolve) => (answer = resolve)).then(send));
+  const letThrough = phone.device.network.hold();
   const syncing = phone.synced();
 
   await eventually(() => expect(phone.select(selectIsSlow)).toBe(true));
-  answer();
+  letThrough();
   await syncing;
 });
 

@@ -2,8 +2,6 @@ import { addRecord, editRecord } from "../../src/store/edits/editThunks";
 import { selectOwnRecords, selectRecord } from "../../src/store/records/recordSelectors";
 import { unreachable } from "../fakes/network";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 export function addTask(phone, title) {
   return phone.dispatch(addRecord("tasks", { title }));
 }

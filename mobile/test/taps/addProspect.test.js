@@ -1,6 +1,6 @@
-import { savedOn } from "../pipeline/pipelineSteps";
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
+import { savedOn } from "../support/steps";
 
 test("adding a prospect takes 3 taps from Home", async () => {
   const firm = await newFirm();

@@ -1,6 +1,8 @@
-import { addProspect, openPipeline, savedOn } from "../pipeline/pipelineSteps";
+import { openPipeline } from "../pipeline/pipelineHelpers";
 import { eventually } from "../support/eventually";
 import { newFirm } from "../support/newFirm";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
 
 const NEXT_WEDNESDAY_1430 = "2027-01-13T19:30:00.000Z";
 

@@ -1,5 +1,8 @@
-import { addProspect, openPipeline, savedOn, TODAY } from "../pipeline/pipelineSteps";
+import { openPipeline } from "../pipeline/pipelineHelpers";
 import { newFirm } from "../support/newFirm";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
+import { TODAY } from "../support/times";
 
 test("calling a prospect and logging the outcome takes 2 taps from Pipeline", async () => {
   const firm = await newFirm();

@@ -1,10 +1,11 @@
-import { callsGoal, goalsOf } from "../goals/goalHelpers";
+import { goalsOf } from "../goals/goalHelpers";
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
+import { addCallsGoal } from "../support/records";
 
 test("logging a dial takes 1 tap from Home", async () => {
   const firm = await newFirm();
-  await callsGoal(firm);
+  await addCallsGoal(firm);
   const phone = await openApp(firm.agent);
 
   await phone.tap("+1 Call");

@@ -1,4 +1,5 @@
-import { agentWithTask, at } from "../tasks/taskHelpers";
+import { at } from "../support/times";
+import { agentWithTask } from "../tasks/taskHelpers";
 
 test.each([
   ["Today", "2027-01-07 16:00"],

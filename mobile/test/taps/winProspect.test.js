@@ -1,5 +1,7 @@
-import { addProspect, confirmWin, moveTo, openPipeline, savedOn } from "../pipeline/pipelineSteps";
+import { confirmWin, moveTo, openPipeline } from "../pipeline/pipelineHelpers";
 import { newFirm } from "../support/newFirm";
+import { addProspect } from "../support/records";
+import { savedOn } from "../support/steps";
 
 test("winning a prospect and recording the sale takes 4 taps from Pipeline", async () => {
   const firm = await newFirm();

@@ -1,6 +1,8 @@
 import { fireEvent } from "@testing-library/react-native";
 import { create } from "../support/newFirm";
-import { agentWithTask, at, choose } from "./taskHelpers";
+import { choose } from "../support/steps";
+import { at } from "../support/times";
+import { agentWithTask } from "./taskHelpers";
 
 const DONE_ON_TUESDAY = { status: "done", completedAt: at("2027-01-05 16:00"), completedOn: "2027-01-05" };
 

@@ -1,7 +1,7 @@
 import { selectQuickDueDays, suggestDueTime } from "../../src/store/tasks/dueTimes";
 import { newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
-import { at } from "./taskHelpers";
+import { at } from "../support/times";
 
 // Offline, so that the server's clock does not correct the phone's.
 async function phoneAt(localTime) {

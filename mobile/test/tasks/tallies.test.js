@@ -1,5 +1,7 @@
 import { create, newFirm } from "../support/newFirm";
-import { at, choose, openTasksTab, textsAmong } from "./taskHelpers";
+import { choose, textsAmong } from "../support/steps";
+import { at } from "../support/times";
+import { openTasksTab } from "./taskHelpers";
 
 function logCall(firm, localTime, fields) {
   const tally = { title: "Call", activityTypeId: firm.types.Call.id, isTally: true, status: "done" };
@@ -75,5 +77,5 @@ test("a count that is no whole number is refused beside its field", async () => 
 
   await recount(phone, "2.5");
 
-  expect(await phone.see("Enter a whole number from 0 to 203")).toBeTruthy();
+  expect(await phone.see("Enter a whole number from 0 to 203")).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ test("a manager reads the notes of an agent's task", async () => {
 
   const phone = await openFromEveryone(firm.manager, "Send forms");
 
-  expect(await phone.see("By courier")).toBeTruthy();
+  expect(await phone.see("By courier")).toBeOnTheScreen();
 });
 
 test("whoever gave a task to a colleague can rename it without touching the colleague's notes", async () => {
@@ -70,5 +70,5 @@ test("a task that is deleted elsewhere while it is open says so", async () => {
   await firm.manager.delete(`/tasks/${task.id}`);
   await phone.synced();
 
-  expect(await phone.see("This task is no longer available")).toBeTruthy();
+  expect(await phone.see("This task is no longer available")).toBeOnTheScreen();
 });

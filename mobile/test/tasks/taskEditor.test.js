@@ -1,15 +1,11 @@
 import { create, newFirm } from "../support/newFirm";
-import { agentWithTask, at, choose, saveAndReadTasks, startNewTask } from "./taskHelpers";
+import { addActivityGoal } from "../support/records";
+import { choose } from "../support/steps";
+import { at } from "../support/times";
+import { agentWithTask, saveAndReadTasks, startNewTask } from "./taskHelpers";
 
 function addMeetingsGoal(firm) {
-  return create(firm.agent, "/goals", {
-    title: "Meet more people",
-    metric: "activityCount",
-    activityTypeId: firm.types.Meeting.id,
-    target: 8,
-    startDate: "2027-01-04",
-    endDate: "2027-01-10"
-  });
+  return addActivityGoal(firm.agent, { title: "Meet more people", activityTypeId: firm.types.Meeting.id });
 }
 
 async function agentEditingTask(fields) {
@@ -119,5 +115,5 @@ test("a new task that is put on tomorrow starts in the morning", async () => {
 
   await phone.tap("Tomorrow");
 
-  expect(await phone.see("Time: 09:00")).toBeTruthy();
+  expect(await phone.see("Time: 09:00")).toBeOnTheScreen();
 });

@@ -1,15 +1,8 @@
 import { create, newFirm } from "../support/newFirm";
-import { openApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
-// "2027-01-08 14:30" on the phone's clock, as the API carries it.
-export function at(localTime) {
-  return new Date(localTime.replace(" ", "T")).toISOString();
-}
-
-export async function openTasksTab(person) {
-  const phone = await openApp(person);
-  await phone.tap("Tasks");
-  return phone;
+export function openTasksTab(person) {
+  return openAppAt(person, "Tasks");
 }
 
 // An agent on the Tasks tab, with one task titled "Send forms".
@@ -26,11 +19,8 @@ export async function agentWithTask(fields) {
   return { firm, task, phone, savedTask };
 }
 
-export async function startNewTask(person) {
-  const phone = await openApp(person);
-  await phone.tap("Add");
-  await phone.tap("New task");
-  return phone;
+export function startNewTask(person) {
+  return openAppAt(person, "Add", "New task");
 }
 
 export async function saveAndReadTasks(phone, owner) {
@@ -38,13 +28,4 @@ export async function saveAndReadTasks(phone, owner) {
   await phone.see(/^Task (added|saved)$/);
   await phone.synced();
   return (await owner.get(`/tasks?ownerId=${owner.id}`)).body.items;
-}
-
-export async function choose(phone, title, option) {
-  await phone.tap(new RegExp(`^${title}: `));
-  await phone.tap(option);
-}
-
-export function textsAmong(phone, wanted) {
-  return phone.texts().filter((text) => wanted.includes(text));
 }

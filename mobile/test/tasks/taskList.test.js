@@ -1,8 +1,10 @@
 import { unreachable } from "../fakes/network";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
+import { choose, textsAmong } from "../support/steps";
 import { testDevice } from "../support/testDevice";
-import { agentWithTask, at, choose, openTasksTab, textsAmong } from "./taskHelpers";
+import { at } from "../support/times";
+import { agentWithTask, openTasksTab } from "./taskHelpers";
 
 async function agentWithAWeekOfTasks() {
   const firm = await newFirm();
@@ -36,7 +38,7 @@ test("a filter that matches nothing offers the way back", async () => {
 
   await phone.tap("Show all open tasks");
 
-  expect(await phone.see("Send forms")).toBeTruthy();
+  expect(await phone.see("Send forms")).toBeOnTheScreen();
 });
 
 test("choosing a person lists only their tasks", async () => {
@@ -57,7 +59,7 @@ test("a colleague's done task is listed under Everyone and Done", async () => {
   await phone.tap("Everyone");
   await choose(phone, "Status", "Done");
 
-  expect(await phone.see("Book the room")).toBeTruthy();
+  expect(await phone.see("Book the room")).toBeOnTheScreen();
 });
 
 test("offline, Everyone shows the last copy and says how old it is", async () => {
@@ -79,7 +81,7 @@ test("offline, a list that was never loaded says that it needs a connection", as
   phone.goOffline();
   await phone.tap("Everyone");
 
-  expect(await phone.see("This needs a connection")).toBeTruthy();
+  expect(await phone.see("This needs a connection")).toBeOnTheScreen();
 });
 
 test("a phone that lost its signal before the first load does not say that there are no tasks", async () => {

@@ -1,5 +1,5 @@
-import { addActivityGoal } from "../reports/reportHelpers";
 import { create, newFirm } from "../support/newFirm";
+import { addActivityGoal } from "../support/records";
 import { openTeam } from "./teamHelpers";
 
 async function firmWithBusyAgent() {

@@ -1,10 +1,15 @@
-import { addProspect, openPipeline, savedOn } from "../pipeline/pipelineSteps";
+import { openPipeline } from "../pipeline/pipelineHelpers";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { choose, openTasksTab } from "../tasks/taskHelpers";
+import { addProspect } from "../support/records";
+import { choose, savedOn } from "../support/steps";
+import { openTasksTab } from "../tasks/taskHelpers";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 async function takeTeamAway(managersPhone) {
   await firm.admin.patch(`/teams/${firm.team.id}`, { managerIds: [] });
@@ -24,7 +29,7 @@ test("a manager who loses their team is taken back to their own goals", async ()
   await choose(phone, "Owner", "Ana Agent");
   await takeTeamAway(phone);
 
-  expect(await phone.see("Create your first goal")).toBeTruthy();
+  expect(await phone.see("Create your first goal")).toBeOnTheScreen();
 });
 
 test("notes that a manager was typing when they lost the team are kept under Not saved", async () => {
@@ -37,7 +42,7 @@ test("notes that a manager was typing when they lost the team are kept under Not
   await phone.tap("Save task");
   await phone.tap("Not saved: 1 change");
 
-  expect(await phone.see("Use the new form")).toBeTruthy();
+  expect(await phone.see("Use the new form")).toBeOnTheScreen();
 });
 
 test("a task that is added to a leaver's prospect is the manager's own", async () => {

@@ -1,5 +1,7 @@
-import { addDoneTask, rowsOf, textsAfter } from "../reports/reportHelpers";
+import { rowsOf } from "../reports/reportHelpers";
 import { create, newFirm } from "../support/newFirm";
+import { addDoneTask } from "../support/records";
+import { textsAfter } from "../support/steps";
 import { openTeam } from "./teamHelpers";
 
 async function firmAfterAWeeksWork() {
@@ -69,7 +71,7 @@ test("a commitment added offline is on the sheet at once", async () => {
 test("the next agent after the last is the first again", async () => {
   const phone = await openTeam((await newFirm()).manager, "Cole Colleague", "One-on-one", "Next agent");
 
-  expect(await phone.see("Ana Agent")).toBeTruthy();
+  expect(await phone.see("Ana Agent")).toBeOnTheScreen();
 });
 
 test("the sheet is shared as a PDF", async () => {

@@ -1,8 +1,6 @@
-import { openApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
 // Opens Team on the leader's phone, and taps on from there.
-export async function openTeam(leader, ...controls) {
-  const phone = await openApp(leader);
-  for (const control of ["Team", ...controls]) await phone.tap(control);
-  return phone;
+export function openTeam(leader, ...controls) {
+  return openAppAt(leader, "Team", ...controls);
 }

@@ -1,6 +1,7 @@
-import { addActivityGoal, addDoneTask, textsAfter } from "../reports/reportHelpers";
 import { newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
+import { addActivityGoal, addDoneTask } from "../support/records";
+import { textsAfter, textsAmong } from "../support/steps";
 import { openTeam } from "./teamHelpers";
 
 test("agents are listed with attainment and last activity, those who need attention first", async () => {
@@ -12,7 +13,7 @@ test("agents are listed with attainment and last activity, those who need attent
   await phone.see("1 of 2 agents on pace");
 
   const order = ["Needs attention", "Cole Colleague", "On pace", "Ana Agent"];
-  expect(phone.texts().filter((text) => order.includes(text))).toEqual(order);
+  expect(textsAmong(phone, order)).toEqual(order);
   expect(textsAfter(phone, "Ana Agent", 3)).toEqual(["Last active yesterday", "1 of 1 on pace", "50%"]);
 });
 
@@ -21,7 +22,7 @@ test("an agent who has logged nothing for three workdays is pointed out", async 
   await addDoneTask(agent, types.Call, "2027-01-01");
   const phone = await openTeam(manager);
 
-  expect(await phone.see("No activity for 3 workdays")).toBeTruthy();
+  expect(await phone.see("No activity for 3 workdays")).toBeOnTheScreen();
 });
 
 test("a manager's Home names the agent who needs attention, and leads to Team", async () => {
@@ -80,5 +81,5 @@ test("an agent who joined since the phone last synced can be opened at once", as
   await phone.tap("Team");
   await phone.tap("Nia Newcomer");
 
-  expect(await phone.see("Read-only view of Nia Newcomer")).toBeTruthy();
+  expect(await phone.see("Read-only view of Nia Newcomer")).toBeOnTheScreen();
 });

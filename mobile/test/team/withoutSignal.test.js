@@ -1,10 +1,14 @@
-import { addProspect, addWonProspect, moveTo, openPipeline, savedOn } from "../pipeline/pipelineSteps";
+import { moveTo, openPipeline } from "../pipeline/pipelineHelpers";
 import { create, newFirm } from "../support/newFirm";
 import { openApp } from "../support/phones";
-import { choose } from "../tasks/taskHelpers";
+import { addProspect, addWonProspect } from "../support/records";
+import { choose, savedOn } from "../support/steps";
 
 let firm;
-beforeEach(async () => (firm = await newFirm()));
+
+beforeEach(async () => {
+  firm = await newFirm();
+});
 
 // The manager has read the team's pipeline, but nothing behind its rows.
 async function teamPipelineOffline() {

@@ -1,5 +1,5 @@
 import { newFirm } from "../support/newFirm";
-import { LIST, openFile, prospectsOf } from "./importSteps";
+import { LIST, openFile, prospectsOf } from "./importHelpers";
 
 let agent, manager, stages;
 beforeEach(async () => {

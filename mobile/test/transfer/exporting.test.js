@@ -1,17 +1,14 @@
 import { eventually } from "../support/eventually";
 import { create, newFirm } from "../support/newFirm";
-import { openApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
 let firm;
 beforeEach(async () => {
   firm = await newFirm();
 });
 
-async function openExport(person) {
-  const phone = await openApp(person);
-  await phone.tap("Settings");
-  await phone.tap("Export data");
-  return phone;
+function openExport(person) {
+  return openAppAt(person, "Settings", "Export data");
 }
 
 async function share(phone, table) {

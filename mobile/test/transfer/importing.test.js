@@ -1,6 +1,6 @@
 import { unreachable } from "../fakes/network";
 import { newFirm } from "../support/newFirm";
-import { LIST, openFile, openImport, prospectsOf } from "./importSteps";
+import { LIST, openFile, openImport, prospectsOf } from "./importHelpers";
 
 let agent;
 beforeEach(async () => {

@@ -1,12 +1,11 @@
 import dayjs from "dayjs";
-import { addRecord, editRecord } from "../../src/store/edits/editThunks";
-import { selectRecord } from "../../src/store/records/recordSelectors";
+import { addRecord } from "../../src/store/edits/editThunks";
 import fakeCalendar, { calendarAccount } from "../fakes/calendar";
 import { newFirm } from "../support/newFirm";
 import { openStore } from "../support/storePhone";
 import { testDevice } from "../support/testDevice";
-
-export const tomorrowAt = (time) => new Date(`2027-01-08T${time}`).toISOString();
+import { tomorrowAt } from "../support/times";
+import { editTask } from "../sync/syncHelpers";
 
 export const MEETING = { title: "Annual review", dueAt: tomorrowAt("10:00"), durationMin: 60, calendarSync: true };
 
@@ -19,14 +18,14 @@ export function eventsIn(account) {
   return account.events.map((event) => `${event.calendarId} ${dayjs(event.startDate).format("HH:mm")} ${event.title}`);
 }
 
-export async function addTask(phone, fields) {
+export async function addMeeting(phone, fields) {
   const task = await phone.dispatch(addRecord("tasks", { ...MEETING, ...fields }));
   await phone.synced();
   return task;
 }
 
-export async function editTask(phone, task, changes) {
-  await phone.dispatch(editRecord("tasks", phone.select(selectRecord, "tasks", task.id), changes));
+export async function editMeeting(phone, task, changes) {
+  await editTask(phone, task.id, changes);
   await phone.synced();
 }
 
@@ -45,5 +44,5 @@ export async function agentWithMeeting(fields) {
   const firm = await newFirm();
   const account = calendarAccount();
   const phone = await openStore(firm.agent, deviceOn(account));
-  return { ...firm, account, phone, task: await addTask(phone, fields) };
+  return { ...firm, account, phone, task: await addMeeting(phone, fields) };
 }

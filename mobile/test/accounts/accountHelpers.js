@@ -1,12 +1,11 @@
 import { newAccount } from "../../../backend/test/support/firm";
-import { installApp, openApp } from "../support/phones";
+import { installApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
 const CODE = /^[A-Z0-9]{8}$/;
 
-export async function openSettings(person, ...rows) {
-  const phone = await openApp(person);
-  for (const name of ["Settings", ...rows]) await phone.tap(name);
-  return phone;
+export function openSettings(person, ...rows) {
+  return openAppAt(person, "Settings", ...rows);
 }
 
 export async function signInAs(phone, { email, password }) {

@@ -1,12 +1,9 @@
-import { openApp } from "../support/phones";
+import { openAppAt } from "../support/steps";
 
 export const LIST = "Name,Phone\nAnn Lee,555-0001\nBo Roy,555-0002";
 
-export async function openImport(person) {
-  const phone = await openApp(person);
-  await phone.tap("Settings");
-  await phone.tap("Import prospects");
-  return phone;
+export function openImport(person) {
+  return openAppAt(person, "Settings", "Import prospects");
 }
 
 export async function openFile(person, content) {

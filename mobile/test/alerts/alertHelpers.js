@@ -20,19 +20,3 @@ export async function assignTask({ manager, agent }, title = "Call Harbor Dental
     await create(manager, "/tasks", { title, notes: "Ask about the group plan", ownerId: agent.id })
   );
 }
-
-export function setCallGoal({ agent, types }, target) {
-  const week = { startDate: "2027-01-04", endDate: "2027-01-10" };
-  return create(agent, "/goals", {
-    title: "Weekly calls",
-    metric: "activityCount",
-    activityTypeId: types.Call.id,
-    target,
-    ...week
-  });
-}
-
-export function logCall({ agent, types }) {
-  const done = { status: "done", completedAt: new Date().toISOString() };
-  return create(agent, "/tasks", { title: "Call", activityTypeId: types.Call.id, ...done });
-}
