@@ -32,10 +32,14 @@ export async function up(knex) {
     create index on tasks ("orgId", coalesce("dueAt", '-infinity'), id) where "deletedAt" is null;
     create index on tasks ("orgId", status, coalesce("dueAt", 'infinity'), id)
       where status <> 'done' and "deletedAt" is null;
-    create index on tasks ("orgId", id) where "dueAt" is null and not "isTally" and "deletedAt" is null;
     create index on tasks ("ownerId") where status = 'open' and "deletedAt" is null;
     create index on tasks ("ownerId", "completedAt", id) where status = 'done' and "deletedAt" is null;
     create index on tasks ("orgId", "completedAt", id) where status = 'done' and "deletedAt" is null;
+    -- Undated and cancelled tasks are too few to find by walking the indexes above.
+    create index on tasks ("ownerId", id) where "dueAt" is null and not "isTally" and "deletedAt" is null;
+    create index on tasks ("orgId", id) where "dueAt" is null and not "isTally" and "deletedAt" is null;
+    create index on tasks ("orgId", coalesce("dueAt", '-infinity'), id)
+      where status = 'cancelled' and "deletedAt" is null;
     -- Goal progress and reports.
     create index on tasks ("ownerId", "completedOn") include ("activityTypeId", outcome)
       where status = 'done' and "deletedAt" is null;
