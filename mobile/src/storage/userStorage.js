@@ -1,4 +1,4 @@
-import { createTurns } from "../utils/turns";
+import { createTurns } from "@fieldpace/rules/turns";
 import { openAnswerStorage } from "./answerStorage";
 import { openCacheStorage } from "./cacheStorage";
 import { openFolder } from "./folder";

@@ -1,7 +1,7 @@
+import { createTurns } from "@fieldpace/rules/turns";
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { createApiClient } from "../services/server/apiClient";
 import { openSignInStorage } from "../storage/signInStorage";
-import { createTurns } from "../utils/turns";
 import alertsSlice from "./alerts/alertsSlice";
 import watchAlerts from "./alerts/watchAlerts";
 import calendarSlice from "./calendar/calendarSlice";

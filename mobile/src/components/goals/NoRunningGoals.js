@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import Target from "lucide-react-native/icons/target";
 import { useSelector } from "react-redux";
+import { selectOverseenAgents } from "../../store/accounts/memberSelectors";
 import { selectOwnRecords } from "../../store/records/recordSelectors";
-import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
 import { selectMyId } from "../../store/session/sessionSlice";
 import EmptyState from "../feedback/EmptyState";
 
 // Without an `ownerId`, it stands for the whole team.
 export default function NoRunningGoals({ ownerId, isReadOnly, icon = Target }) {
   const navigation = useNavigation();
-  const agents = useSelector(selectAgentsToReview);
+  const agents = useSelector(selectOverseenAgents);
   const ownerIds = ownerId ? [ownerId] : agents.map((agent) => agent.id);
   const isFirst = useSelector(
     (state) => ownerId === selectMyId(state) && selectOwnRecords(state, "goals").length === 0

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useSelector } from "react-redux";
-import { selectMayInvite } from "../../store/accounts/memberSelectors";
-import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
+import { selectMayInvite, selectOverseenAgents } from "../../store/accounts/memberSelectors";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 
@@ -10,7 +9,7 @@ import RowGroup from "../rows/RowGroup";
 export default function InviteStep() {
   const navigation = useNavigation();
   const mayInvite = useSelector(selectMayInvite);
-  const hasAgents = useSelector(selectAgentsToReview).length > 0;
+  const hasAgents = useSelector(selectOverseenAgents).length > 0;
   if (!mayInvite || hasAgents) return null;
 
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Users from "lucide-react-native/icons/users";
 import { useSelector } from "react-redux";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
-import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
+import { selectOverseenAgents } from "../../store/accounts/memberSelectors";
 import MenuRow from "../rows/MenuRow";
 import RowGroup from "../rows/RowGroup";
 import { attentionText, teamPaceText } from "../team/paceText";
@@ -10,7 +10,7 @@ import { attentionText, teamPaceText } from "../team/paceText";
 // How a leader's agents are doing, in one row that opens Team.
 export default function TeamGlance() {
   const navigation = useNavigation();
-  const hasAgents = useSelector(selectAgentsToReview).length > 0;
+  const hasAgents = useSelector(selectOverseenAgents).length > 0;
   const { data } = useServerAnswer(hasAgents ? "/team-overview" : null, { scope: "team" });
   if (!hasAgents) return null;
 

@@ -6,7 +6,7 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { Text } from "react-native";
 import { useSelector } from "react-redux";
 import { textStyles } from "../../constants/theme";
-import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
+import { selectOverseenAgents } from "../../store/accounts/memberSelectors";
 import { dotted } from "../../utils/dotted";
 import Button from "../basics/Button";
 import SummaryCard from "../basics/SummaryCard";
@@ -20,7 +20,7 @@ function detailsText(agents) {
 
   const aimlessCount = agents.length - withGoals.length;
   return dotted(
-    withGoals.length > 0 && `Goals ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}% done on average`,
+    `Goals ${Math.floor(sumOf(withGoals, "attainment") / withGoals.length)}% done on average`,
     idleCount > 0 && `${idleCount} inactive`,
     aimlessCount > 0 && `${aimlessCount} with no goal`
   );
@@ -28,7 +28,7 @@ function detailsText(agents) {
 
 export default function TeamSummary({ name, agents }) {
   const navigation = useNavigation();
-  const firstToReview = useSelector(selectAgentsToReview).find(({ id }) => agents.some(({ userId }) => userId === id));
+  const firstToReview = useSelector(selectOverseenAgents).find(({ id }) => agents.some(({ userId }) => userId === id));
 
   if (agents.length === 0) {
     return (

@@ -1,10 +1,10 @@
 import { activityTypeSchema } from "@fieldpace/rules/validation/organization";
 import { useSelector } from "react-redux";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import SwitchField from "../../components/forms/SwitchField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import RowGroup from "../../components/rows/RowGroup";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveActivityType } from "../../store/accounts/adminThunks";
 import { selectActivityTypesById } from "../../store/records/organizationSelectors";

@@ -1,8 +1,8 @@
 import { useSelector } from "react-redux";
 import EntrySection from "../../components/admin/EntrySection";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ScrollPage from "../../components/layout/ScrollPage";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { useRefresh } from "../../hooks/useRefresh";
 import { saveActivityType } from "../../store/accounts/adminThunks";
 import { selectActivityTypes } from "../../store/records/organizationSelectors";

@@ -1,9 +1,9 @@
 import { organizationSchema } from "@fieldpace/rules/validation/organization";
 import { useSelector } from "react-redux";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import SelectField from "../../components/forms/SelectField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import CurrencyField from "../../components/settings/CurrencyField";
 import { weekdayOptions } from "../../components/settings/weekdays";
 import { useServerEditor } from "../../hooks/useServerEditor";

@@ -1,11 +1,11 @@
 import { stageSchema } from "@fieldpace/rules/validation/organization";
 import { useSelector } from "react-redux";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import ChipsField from "../../components/forms/ChipsField";
 import SwitchField from "../../components/forms/SwitchField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import RowGroup from "../../components/rows/RowGroup";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { STAGE_KIND_OPTIONS } from "../../constants/stageKinds";
 import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveStage } from "../../store/accounts/adminThunks";

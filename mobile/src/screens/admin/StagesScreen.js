@@ -1,8 +1,8 @@
 import { useSelector } from "react-redux";
 import EntrySection from "../../components/admin/EntrySection";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import HeaderAction from "../../components/layout/HeaderAction";
 import ScrollPage from "../../components/layout/ScrollPage";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { STAGE_KIND_OPTIONS } from "../../constants/stageKinds";
 import { useRefresh } from "../../hooks/useRefresh";
 import { saveStage } from "../../store/accounts/adminThunks";

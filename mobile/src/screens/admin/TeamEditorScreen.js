@@ -1,11 +1,11 @@
 import { teamSchema } from "@fieldpace/rules/validation/organization";
 import { Text } from "react-native";
 import { useSelector } from "react-redux";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
 import RowGroup from "../../components/rows/RowGroup";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { placementText } from "../../components/settings/teamText";
 import { textStyles } from "../../constants/theme";
 import { useDevice } from "../../hooks/useDevice";

@@ -1,4 +1,5 @@
 import { receivesKind, REMINDER_LEAD_MINUTES } from "@fieldpace/rules/notifications";
+import { createTurns } from "@fieldpace/rules/turns";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useState } from "react";
@@ -19,7 +20,6 @@ import { selectNotificationAccess } from "../../store/alerts/alertsSlice";
 import { requestNotificationAccess } from "../../store/alerts/alertThunks";
 import { selectMe } from "../../store/records/organizationSelectors";
 import { toggled } from "../../utils/toggled";
-import { createTurns } from "../../utils/turns";
 
 const KIND_DETAILS = {
   reminder: `${REMINDER_LEAD_MINUTES} minutes before a task is due`,

@@ -1,8 +1,8 @@
 import { passwordChangeSchema } from "@fieldpace/rules/validation/account";
 import { Text } from "react-native";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import PasswordField from "../../components/forms/PasswordField";
 import FormPage from "../../components/layout/FormPage";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import NewPasswordField from "../../components/settings/NewPasswordField";
 import { textStyles } from "../../constants/theme";
 import { useServerEditor } from "../../hooks/useServerEditor";

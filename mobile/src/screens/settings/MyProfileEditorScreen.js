@@ -1,9 +1,9 @@
 import { profileSchema } from "@fieldpace/rules/validation/account";
 import { useSelector } from "react-redux";
+import ConnectionNotice from "../../components/feedback/ConnectionNotice";
 import ChipsField from "../../components/forms/ChipsField";
 import TextField from "../../components/forms/TextField";
 import FormPage from "../../components/layout/FormPage";
-import ConnectionNotice from "../../components/settings/ConnectionNotice";
 import { shortWeekdayOptions } from "../../components/settings/weekdays";
 import { useServerEditor } from "../../hooks/useServerEditor";
 import { saveProfile } from "../../store/accounts/profileThunks";

@@ -11,14 +11,14 @@ import PersonLine from "../../components/team/PersonLine";
 import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useServerAnswer } from "../../hooks/useServerAnswer";
-import { selectAgentsToReview } from "../../store/reports/oneOnOneSelectors";
+import { selectOverseenAgents } from "../../store/accounts/memberSelectors";
 import { shortDayText } from "../../utils/dateText";
 
 function Sheet({ agent, onChooseAgent }) {
   const answer = useServerAnswer(`/users/${agent.id}/one-on-one`);
   const refresh = useRefresh(answer.refresh);
   const isNarrow = useIsNarrow();
-  const agents = useSelector(selectAgentsToReview);
+  const agents = useSelector(selectOverseenAgents);
   const next = agents[(agents.indexOf(agent) + 1) % agents.length] ?? agent;
 
   // The name and "Next agent" stay in view, since a review ends at the foot of the sheet.

@@ -1,4 +1,5 @@
-const MINUTE_MS = 60 * 1000;
+import { timeAfter } from "@fieldpace/rules/times";
+
 const EXPLANATION = "Kept up to date by Fieldpace, which finds this event by the line below.";
 
 // The tag in an event's notes. An event's own id differs from phone to phone, so this is all that phones share:
@@ -26,7 +27,7 @@ export function eventFields(task, copyId, notesSoFar) {
   return {
     title: task.status === "done" ? `✓ ${task.title}` : task.title,
     startDate: task.dueAt,
-    endDate: new Date(Date.parse(task.dueAt) + task.durationMin * MINUTE_MS).toISOString(),
+    endDate: timeAfter(task.dueAt, { minutes: task.durationMin }),
     notes: notesSoFar?.replace(TAG, tag) ?? `${EXPLANATION}\n${tag}`
   };
 }

@@ -1,4 +1,4 @@
-import { createTurns } from "../../utils/turns";
+import { createTurns } from "@fieldpace/rules/turns";
 
 const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 1000;

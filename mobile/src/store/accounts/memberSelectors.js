@@ -1,7 +1,8 @@
 import { isLeader } from "@fieldpace/rules/access";
 import { canInvite } from "@fieldpace/rules/codes";
+import { groupRows } from "@fieldpace/rules/rows";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectMe, selectTeams, selectUsers } from "../records/organizationSelectors";
+import { selectMe, selectOverseenUsers, selectTeams, selectUsers } from "../records/organizationSelectors";
 
 export const selectActiveAgents = createSelector([selectUsers], (users) =>
   users.filter((user) => user.active && !isLeader(user))
@@ -18,3 +19,9 @@ export const selectTeamsToInviteTo = createSelector([selectMe, selectTeams], (me
 export function selectMayInvite(state) {
   return selectMe(state).role === "admin" || selectTeamsToInviteTo(state).length > 0;
 }
+
+// Team by team and by name, an order that does not change while a manager works through it.
+export const selectOverseenAgents = createSelector([selectOverseenUsers], (users) => {
+  const agents = users.filter((user) => user.active && user.role === "agent");
+  return [...groupRows(agents, "teamId").values()].flat();
+});

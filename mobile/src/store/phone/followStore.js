@@ -1,5 +1,5 @@
+import { createTurns } from "@fieldpace/rules/turns";
 import { shallowEqual } from "react-redux";
-import { createTurns } from "../../utils/turns";
 import { selectAccount } from "../session/sessionSlice";
 
 /**

@@ -1,15 +1,7 @@
 import { localDayOf } from "@fieldpace/rules/days";
-import { groupRows } from "@fieldpace/rules/rows";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectOverseenUsers } from "../records/organizationSelectors";
 import { listWithEdits, selectEditsSince } from "../server/answerSelectors";
 import { selectMyId } from "../session/sessionSlice";
-
-// Team by team and by name, an order that does not change while a manager works through it.
-export const selectAgentsToReview = createSelector([selectOverseenUsers], (users) => {
-  const agents = users.filter((user) => user.active && user.role === "agent");
-  return [...groupRows(agents, "teamId").values()].flat();
-});
 
 // The server gives the days in the agent's zone. This phone's stand in for those that it has not heard of.
 function asCommitment(task, listed) {

@@ -1,8 +1,8 @@
 import { groupRows } from "@fieldpace/rules/rows";
 import { useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
+import { selectOverseenAgents } from "../../../store/accounts/memberSelectors";
 import { selectTeams } from "../../../store/records/organizationSelectors";
-import { selectAgentsToReview } from "../../../store/reports/oneOnOneSelectors";
 import { selectMyId } from "../../../store/session/sessionSlice";
 import { namedOption } from "../../../utils/options";
 import ChipRow from "../../basics/ChipRow";
@@ -26,7 +26,7 @@ function groupsOf(myId, agents, teams) {
 export default function OwnersField({ form }) {
   const myId = useSelector(selectMyId);
   const teams = useSelector(selectTeams);
-  const agents = useSelector(selectAgentsToReview);
+  const agents = useSelector(selectOverseenAgents);
   const ownerIds = useWatch({ control: form.control, name: "owners" });
 
   const groups = groupsOf(myId, agents, teams);

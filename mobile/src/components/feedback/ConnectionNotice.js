@@ -1,7 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useSelector } from "react-redux";
 import { selectIsOffline } from "../../store/sync/connectionSlice";
-import Notice from "../feedback/Notice";
+import Notice from "./Notice";
 
 // Account and admin changes, imports and exports are not queued, whatever the offline banner promises for other edits.
 export default function ConnectionNotice({ message = "Changes on this screen need a connection." }) {
