@@ -5,10 +5,10 @@ import { useRef } from "react";
 const FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
 const INPUT_STYLE = { margin: 16, padding: 12, fontSize: 17, fontFamily: "system-ui" };
 
-export default function DateTimePicker({ mode, value, minimumDate, maximumDate, onChoose, onPick, onDismiss }) {
+export default function DateTimePicker({ mode, value, maximumDate, onChoose, onPick, onDismiss }) {
   const input = useRef(null);
   const parts = { date: dayjs(value).format(FORMATS.date), time: dayjs(value).format(FORMATS.time) };
-  const limit = (date) => (date && mode === "date" ? dayjs(date).format(FORMATS.date) : undefined);
+  const lastDay = maximumDate && mode === "date" ? dayjs(maximumDate).format(FORMATS.date) : undefined;
 
   function readChoice() {
     const { date, time } = { ...parts, [mode]: input.current.value };
@@ -30,8 +30,7 @@ export default function DateTimePicker({ mode, value, minimumDate, maximumDate, 
         type={mode}
         aria-label={`Choose a ${mode}`}
         defaultValue={parts[mode]}
-        min={limit(minimumDate)}
-        max={limit(maximumDate)}
+        max={lastDay}
         onChange={onChange}
         style={INPUT_STYLE}
         required

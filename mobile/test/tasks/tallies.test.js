@@ -79,3 +79,19 @@ test("a count that is no whole number is refused beside its field", async () => 
 
   expect(await phone.see("Enter a whole number from 0 to 203")).toBeOnTheScreen();
 });
+
+test("a manager can delete one of an agent's tallies", async () => {
+  const firm = await newFirm();
+  for (const hour of [10, 11]) await logCall(firm, `2027-01-06 ${hour}:00`);
+  const phone = await openTasksTab(firm.manager);
+  await phone.tap("Person…");
+  await phone.tap("Ana Agent");
+  await choose(phone, "Status", "Done");
+
+  await phone.tap(/^2 calls logged/);
+  await phone.tap(/^Call/, { index: 0 });
+  await phone.tap("Delete task");
+  await phone.synced();
+
+  expect((await firm.agent.get("/tasks?isTally=true")).body.items).toHaveLength(1);
+});

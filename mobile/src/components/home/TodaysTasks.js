@@ -62,7 +62,13 @@ export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
       </RowGroup>
       <RowGroup>
         {tallyLines(tallies.items).map((line) => (
-          <TallyRow key={line[0].activityTypeId} count={line.length} isPartial={tallies.hasMore} tally={line[0]} />
+          <TallyRow
+            key={line[0].activityTypeId}
+            count={line.length}
+            isPartial={tallies.hasMore}
+            isReadOnly={isReadOnly}
+            tally={line[0]}
+          />
         ))}
       </RowGroup>
     </>

@@ -28,7 +28,13 @@ export default function TaskList({ filter: inlineFilter, isReadOnly, empty }) {
       return (
         <RowGroup>
           {line.kind === "tally" ? (
-            <TallyRow count={line.count} isPartial={line.isPartial} showsOwner={showsOwner} tally={line.tally} />
+            <TallyRow
+              count={line.count}
+              isPartial={line.isPartial}
+              isReadOnly={isReadOnly}
+              showsOwner={showsOwner}
+              tally={line.tally}
+            />
           ) : (
             <TaskRow
               isReadOnly={isReadOnly}

@@ -35,8 +35,8 @@ function mergeTallies(lines, isPartial) {
 // Turns sorted tasks into the lines of a list: each section's heading, one line for each person's tallies of a type,
 // and its tasks. When more pages are to come, the last section's tallies are only those counted so far.
 export function taskLines(tasks, { filter, today, hasMore }) {
-  // Calls with one outcome are listed one by one, since it matters whom they were with.
-  const isTallyLine = (line) => line.task.isTally && !filter.outcome;
+  // A list of tallies alone shows each one. So does a list of calls with one outcome: it matters whom they were with.
+  const isTallyLine = (line) => line.task.isTally && !filter.isTally && !filter.outcome;
   const sectionOf = sectionFinder(filter, today);
   const sections = groupRows(
     tasks.map((task) => ({ kind: "task", id: task.id, task, section: sectionOf(task) })),
