@@ -1,6 +1,11 @@
 import { randomBytes } from "node:crypto";
+import { existsSync } from "node:fs";
 import { isDatabaseOutage, withDatabase } from "../../src/config/database.js";
 import { migrateDatabase } from "../../src/config/migrations.js";
+
+// Node's --env-file-if-exists would print a notice for every test file.
+const ENV_FILE = new URL("../../../.env", import.meta.url);
+if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
 const SERVER_URL = process.env.DATABASE_URL || "postgres://postgres:postgres@127.0.0.1:5432";
 

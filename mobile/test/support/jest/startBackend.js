@@ -5,13 +5,11 @@ const path = require("node:path");
 const START_TIME = "2027-01-07T10:00:00-05:00";
 const TIME_ZONE = "America/New_York";
 
-const ENV_FILE = path.join(__dirname, "../../../../.env");
-
 module.exports = async function startBackend() {
   process.env.TZ = TIME_ZONE;
   process.env.TEST_CLOCK_SHIFT_MS = String(Date.parse(START_TIME) - Date.now());
 
-  const backend = fork(path.join(__dirname, "backendProcess.mjs"), { execArgv: [`--env-file-if-exists=${ENV_FILE}`] });
+  const backend = fork(path.join(__dirname, "backendProcess.mjs"));
   globalThis.testBackend = backend;
   process.env.TEST_API_URL = await new Promise((resolve, reject) => {
     backend.once("message", resolve);
