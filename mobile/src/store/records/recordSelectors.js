@@ -2,7 +2,7 @@ import { OWNED_COLLECTIONS } from "@fieldpace/rules/collections";
 import { createSelector } from "@reduxjs/toolkit";
 import { layEdits } from "../edits/layEdits";
 import { selectWaitingEdits } from "../edits/queueSlice";
-import { selectMyId } from "../session/sessionSlice";
+import { selectAccount } from "../session/sessionSlice";
 import { findInBuckets, listBuckets } from "./buckets";
 import { createSubsetSelector } from "./createSubsetSelector";
 
@@ -15,9 +15,10 @@ function selectorsFor(collection) {
     layEdits(edits, (id) => findInBuckets(buckets, id))
   );
 
-  const selectOwn = createSelector([selectStored, selectEdited, selectMyId], (stored, edited, myId) => {
+  // Keyed by the account, not its id: a result that is remembered under a string is never let go.
+  const selectOwn = createSelector([selectStored, selectEdited, selectAccount], (stored, edited, account) => {
     if (edited.size === 0) return stored;
-    const stillMine = [...edited.values()].filter((record) => record?.ownerId === myId);
+    const stillMine = [...edited.values()].filter((record) => record?.ownerId === account.user.id);
     return stored.filter((record) => !edited.has(record.id)).concat(stillMine);
   });
 
