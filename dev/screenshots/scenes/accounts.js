@@ -40,5 +40,10 @@ export default [
   { name: "invites-offline", as: "newcomer", show: offline(inSettings("Invite codes")) },
   { name: "invites-failing", as: "newcomer", show: failing("/invites", inSettings("Invite codes")) },
   { name: "new-invite", as: "admin", show: inSettings("Invite codes", "New invite code") },
-  { name: "invites", as: "manager", show: inSettings("Invite codes", "New invite code", "Create code", "Done") }
+  { name: "invites", as: "manager", show: inSettings("Invite codes", "New invite code", "Create code", "Done") },
+  {
+    name: "revoke-invite",
+    as: "newcomer",
+    show: inSettings("Invite codes", "New invite code", "Create code", "Done", /^Revoke /)
+  }
 ];

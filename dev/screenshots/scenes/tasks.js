@@ -23,6 +23,19 @@ async function startSwipe({ page }, title) {
   await page.mouse.move(200, y, { steps: 8 });
 }
 
+async function openNotSaved(app) {
+  const id = await addOverdueTask(app);
+  // The task is deleted while its edit is on the way.
+  await app.page.route(`**/tasks/${id}`, async (route) => {
+    if (route.request().method() === "PATCH") await app.api("DELETE", `/tasks/${id}`);
+    await route.continue();
+  });
+  await tapping(LONG_TITLE, "Edit", "Tomorrow")(app);
+  await app.type("Notes", "They moved the meeting to their accountant's office.");
+  await app.tap("Save task");
+  await app.tap("Review");
+}
+
 const openNewTask = tapping("Add", "New task");
 
 export default [
@@ -111,20 +124,31 @@ export default [
       await app.see("No open tasks");
     }
   },
+  { name: "not-saved", as: "newcomer", show: openNotSaved },
   {
-    name: "not-saved",
+    name: "not-saved-dismiss",
     as: "newcomer",
     async show(app) {
-      const id = await addOverdueTask(app);
-      // The task is deleted while its edit is on the way.
-      await app.page.route(`**/tasks/${id}`, async (route) => {
-        if (route.request().method() === "PATCH") await app.api("DELETE", `/tasks/${id}`);
-        await route.continue();
-      });
-      await tapping(LONG_TITLE, "Edit", "Tomorrow")(app);
-      await app.type("Notes", "They moved the meeting to their accountant's office.");
-      await app.tap("Save task");
-      await app.tap("Review");
+      await openNotSaved(app);
+      await app.tap("Dismiss");
+    }
+  },
+  {
+    name: "agents-tallies",
+    as: "manager",
+    show: tapping("Tasks", "Person…", "Priya Raman", "Status: Open", "Done", /calls logged/)
+  },
+  {
+    name: "recovery",
+    as: "agent",
+    async show(app) {
+      await app.page.route("**/tasks?*", async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { items: [null] } })
+      );
+      await tapping("Tasks", "Everyone")(app);
+      await app.see("Start again");
+      // React logs the error that this scene is here to cause.
+      app.consoleErrors.length = 0;
     }
   },
   {

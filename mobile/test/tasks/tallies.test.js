@@ -89,9 +89,11 @@ test("a manager can delete one of an agent's tallies", async () => {
   await choose(phone, "Status", "Done");
 
   await phone.tap(/^2 calls logged/);
-  await phone.tap(/^Call/, { index: 0 });
+  await phone.tap("11:00");
   await phone.tap("Delete task");
   await phone.synced();
 
-  expect((await firm.agent.get("/tasks?isTally=true")).body.items).toHaveLength(1);
+  expect((await firm.agent.get("/tasks?isTally=true")).body.items).toMatchObject([
+    { completedAt: at("2027-01-06 10:00") }
+  ]);
 });

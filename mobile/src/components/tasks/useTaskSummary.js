@@ -1,6 +1,7 @@
 import { localDayOf } from "@fieldpace/rules/days";
 import { TASK_DEFAULTS } from "@fieldpace/rules/validation/task";
 import { useSelector } from "react-redux";
+import { OUTCOME_LABELS } from "../../constants/callOutcomes";
 import { selectToday } from "../../store/clock/clockSlice";
 import { selectActivityTypesById, selectUsersById } from "../../store/records/organizationSelectors";
 import { selectRecord } from "../../store/records/recordSelectors";
@@ -12,6 +13,12 @@ function dueText(task, today, headingDay) {
   const day = localDayOf(task.dueAt);
   if (day === headingDay) return timeText(task.dueAt);
   return isOverdue(task, today) ? nearDayText(day, today) : momentText(task.dueAt, today);
+}
+
+// A tally's title is its type already.
+function tallyText({ completedAt, completedOn, outcome }, today, headingDay) {
+  const when = completedOn === headingDay ? timeText(completedAt) : momentText(completedAt, today);
+  return dotted(when, OUTCOME_LABELS[outcome]);
 }
 
 // The line under a task's title, such as "10:00 · 60 min · Meeting". The day is left out when it is `underDay`, the
@@ -27,7 +34,7 @@ export function useTaskSummary(task, { underDay, showsOwner, showsProspect = tru
     showsOwner && ownerName,
     task.dueAt && dueText(task, today, underDay),
     hasChosenDuration && durationText(task.durationMin),
-    typeName,
+    task.isTally && task.completedAt ? tallyText(task, today, underDay) : typeName,
     showsProspect && prospectName
   );
 }
