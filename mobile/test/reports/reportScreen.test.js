@@ -171,6 +171,6 @@ test("an outcome's figure opens each of its calls, by prospect", async () => {
   const phone = await openReports(agent);
   await phone.tap("Spoke");
 
-  await phone.see("Call · Harbor Dental");
+  await phone.see("09:00 · Spoke · Harbor Dental");
   expect(phone.sees("Reopen Call")).toBe(false);
 });
