@@ -1,9 +1,8 @@
 import { numberText } from "@fieldpace/rules/money";
-import { compareNames } from "@fieldpace/rules/order";
-import { groupRows } from "@fieldpace/rules/rows";
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../store/clock/clockSlice";
+import { mergeTallies } from "../../store/tasks/taskLines";
 import SectionTitle from "../basics/SectionTitle";
 import EmptySection from "../feedback/EmptySection";
 import MenuRow from "../rows/MenuRow";
@@ -14,12 +13,6 @@ import TaskRow from "../tasks/TaskRow";
 // A long backlog must not bury today's plan.
 const MOST_OVERDUE_ROWS = 3;
 const MOST_PLANNED_ROWS = 15;
-
-// One line for each type, by name, so that the lines keep their places as tallies are added.
-function tallyLines(tallies) {
-  const groups = [...groupRows(tallies, "activityTypeId").values()];
-  return groups.sort((first, second) => compareNames(first[0].title, second[0].title));
-}
 
 // The lists come from useTodaysTasks.
 export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
@@ -61,13 +54,13 @@ export default function TodaysTasks({ overdue, planned, tallies, isReadOnly }) {
         {restOf(planned, plan.length - MOST_PLANNED_ROWS, "Due today")}
       </RowGroup>
       <RowGroup>
-        {tallyLines(tallies.items).map((line) => (
+        {mergeTallies(tallies.items, tallies.hasMore).map((line) => (
           <TallyRow
-            key={line[0].activityTypeId}
-            count={line.length}
-            isPartial={tallies.hasMore}
+            key={line.id}
+            count={line.count}
+            isPartial={line.isPartial}
             isReadOnly={isReadOnly}
-            tally={line[0]}
+            tally={line.tally}
           />
         ))}
       </RowGroup>

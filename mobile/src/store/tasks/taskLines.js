@@ -18,9 +18,9 @@ function sectionFinder(filter, today) {
   };
 }
 
-// In the order of their names, so that the lines keep their places while tallies come and go.
-function mergeTallies(lines, isPartial) {
-  const keyed = lines.map(({ task }) => ({ task, id: `${task.completedOn} ${task.ownerId} ${task.activityTypeId}` }));
+// One line for each day, owner and type. They go by name, so that the lines keep their places while tallies come and go.
+export function mergeTallies(tallies, isPartial) {
+  const keyed = tallies.map((task) => ({ task, id: `${task.completedOn} ${task.ownerId} ${task.activityTypeId}` }));
 
   const merged = [...groupRows(keyed, "id")].map(([id, group]) => ({
     kind: "tally",
@@ -45,7 +45,10 @@ export function taskLines(tasks, { filter, today, hasMore }) {
 
   return [...sections].flatMap(([section, lines], index) => [
     { kind: "heading", id: section, title: TITLES[section] ?? nearDayText(section, today) },
-    ...mergeTallies(lines.filter(isTallyLine), hasMore && index === sections.size - 1),
+    ...mergeTallies(
+      lines.filter(isTallyLine).map((line) => line.task),
+      hasMore && index === sections.size - 1
+    ),
     ...lines.filter((line) => !isTallyLine(line))
   ]);
 }
